@@ -1,0 +1,29 @@
+import { z } from "zod/v3";
+
+export const airLevelSchema = z.union([
+	z.literal(1),
+	z.literal(2),
+	z.literal(3),
+	z.literal(4),
+	z.literal(5),
+]);
+export type AirLevel = z.infer<typeof airLevelSchema>;
+
+export const MODERATE_AIR = 3;
+export const POOR_AIR = 4;
+
+export const AIR_LEVEL_NAMES: Record<AirLevel, string> = {
+	1: "Good",
+	2: "Fair",
+	3: "Moderate",
+	4: "Poor",
+	5: "Very poor",
+};
+
+/** The CAQI bands for hourly PM2.5 in µg/m³. */
+export function toAirLevel(pm25: number): AirLevel {
+	if (pm25 <= 15) return 1;
+	if (pm25 <= 30) return 2;
+	if (pm25 <= 55) return 3;
+	return pm25 <= 110 ? 4 : 5;
+}

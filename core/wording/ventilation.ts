@@ -1,0 +1,111 @@
+import { findRainSpells } from "../guidance/rainSpells";
+import {
+	findAiringObstacle,
+	type AiringObstacle,
+	type VentilationState,
+} from "../guidance/ventilation";
+import { DAY_MS } from "../time/durations";
+import { coversLookAhead, isWithinLookAhead } from "../weather/outlook";
+import type { Run } from "../weather/runs";
+import type { Briefing } from "./briefing";
+import { FALLING_NAMES, joinSentences, nameAir, nameRain } from "./phrases";
+
+export const VENTILATION_VERDICTS: Record<VentilationState, string> = {
+	open: "Open the windows",
+	brief: "Air briefly",
+	keepClosed: "Keep closed",
+};
+
+const WHAT_FOLLOWS: Record<AiringObstacle, string> = {
+	poorAir: "poor air",
+	wet: "wet",
+	moderateAir: "worse air",
+	cold: "cold",
+	hot: "hot",
+	humid: "damp",
+};
+
+export function explainVentilation(briefing: Briefing): string {
+	const { guidance, format } = briefing;
+	const { state, obstacle, obstacleEnd, bestWindow } = guidance.ventilation;
+	if (obstacle === null) return explainOpen(briefing);
+
+	const cause = nameObstacle(briefing, obstacle);
+	if (bestWindow) {
+		const end = getWindowEnd(briefing, bestWindow);
+		const when =
+			end === null
+				? `from ${format.time(bestWindow.start)}`
+				: format.range(bestWindow.start, end);
+		return joinSentences(cause, `Open up ${when}`);
+	}
+	if (state === "brief") return joinSentences(cause, "A few minutes will do");
+	return obstacleEnd === null
+		? `${cause} for now`
+		: `${cause} until ${format.time(obstacleEnd)}`;
+}
+
+function explainOpen(briefing: Briefing): string {
+	const { outlook, guidance, format } = briefing;
+	const { bestWindow } = guidance.ventilation;
+	const lead =
+		outlook.now.aqi === 1
+			? "Clean air"
+			: `${format.temp(outlook.now.temp)} outside`;
+	const end = bestWindow ? getWindowEnd(briefing, bestWindow) : null;
+	const closer = bestWindow?.next && findAiringObstacle(bestWindow.next);
+	const [spell] = findRainSpells(outlook.hours);
+
+	// A mere chance of rain shuts no window, but it rules out the word "dry".
+	if (
+		spell &&
+		spell.start < (end ?? Infinity) &&
+		isWithinLookAhead(outlook, spell.start)
+	) {
+		const when =
+			spell.start === outlook.now.start
+				? ""
+				: ` from ${format.time(spell.start)}`;
+		return joinSentences(
+			`${lead}, but watch for ${spell.type}${when}`,
+			end !== null && `Close by ${format.time(end)}`,
+		);
+	}
+	if (end === null || !closer) {
+		return `${lead}, and dry${coversLookAhead(outlook) ? " for hours" : ""}`;
+	}
+	return closer === "wet" && spell?.start === end
+		? `${lead}, and dry until ${format.time(end)}`
+		: `${lead}. Good until ${format.time(end)}, then ${WHAT_FOLLOWS[closer]}`;
+}
+
+/** A clock time a day or more away would be taken for today's. */
+function getWindowEnd({ outlook }: Briefing, window: Run): number | null {
+	return window.next && window.end < outlook.now.start + DAY_MS
+		? window.end
+		: null;
+}
+
+function nameObstacle(
+	{ outlook, format }: Briefing,
+	obstacle: AiringObstacle,
+): string {
+	const { now } = outlook;
+	switch (obstacle) {
+		case "poorAir":
+		case "moderateAir":
+			return nameAir(now);
+		case "wet": {
+			const [spell] = findRainSpells(outlook.hours);
+			return spell && !outlook.isFalling
+				? nameRain(spell)
+				: FALLING_NAMES[now.precipType ?? "rain"];
+		}
+		case "cold":
+			return `Cold at ${format.temp(now.temp)}`;
+		case "hot":
+			return `Hot at ${format.temp(now.temp)}`;
+		case "humid":
+			return `${format.percent(now.humidity)} humidity`;
+	}
+}
