@@ -1,0 +1,36 @@
+import { ApiError } from "@coatcheck/core/api/errors";
+import {
+	INSTALL_ID_HEADER,
+	installIdSchema,
+} from "@coatcheck/core/api/installs";
+import type { NextFunction, Request, Response } from "express";
+
+export function readInstallId(request: Request): string {
+	const parsed = installIdSchema.safeParse(request.get(INSTALL_ID_HEADER));
+	if (parsed.success) return parsed.data;
+	throw new ApiError(
+		401,
+		"no_install_id",
+		`${INSTALL_ID_HEADER}: Expected the install's UUID`,
+	);
+}
+
+export function requireInstallId(
+	request: Request,
+	_response: Response,
+	next: NextFunction,
+): void {
+	readInstallId(request);
+	next();
+}
+
+/** The caller's id, provided that it is the one that the path or body names. */
+export function readOwnInstallId(request: Request, namedId: string): string {
+	const installId = readInstallId(request);
+	if (namedId.toLowerCase() === installId) return installId;
+	throw new ApiError(
+		403,
+		"wrong_install",
+		`${INSTALL_ID_HEADER}: Does not match the install named`,
+	);
+}
