@@ -1,0 +1,4 @@
+/** A closed page gets no positions. */
+export function createBackgroundLocator(): null {
+	return null;
+}

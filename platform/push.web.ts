@@ -1,0 +1,14 @@
+import type { PushChannel } from "@/services/PushChannel";
+
+const neverFires = (): (() => void) => () => {};
+
+/** APNs and FCM reach phones only. */
+export const push: PushChannel = {
+	isSupported: false,
+	getPermission: async () => "unsupported",
+	requestPermission: async () => "unsupported",
+	register: async () => null,
+	onTokenChange: neverFires,
+	onReceive: neverFires,
+	onTap: neverFires,
+};

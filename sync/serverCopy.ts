@@ -1,0 +1,53 @@
+import type { InstallResources } from "@/services/Backend";
+import { useInstall } from "@/stores/install";
+import { listPlaces, usePlaces } from "@/stores/places";
+import { usePlus } from "@/stores/plus";
+import { useNotificationPrefs, useSettings } from "@/stores/settings";
+import type { InstallBody } from "@coatcheck/core/api/installs";
+import { roundPosition } from "@coatcheck/core/places/position";
+import { displayPrefsSchema } from "@coatcheck/core/prefs/display";
+import { toInstant } from "@coatcheck/core/time/instant";
+import { Platform } from "react-native";
+
+/** All that the server should hold about this install. */
+export interface ServerCopy extends Partial<InstallResources> {
+	install: Omit<InstallBody, "installId">;
+}
+
+/** Null until onboarding is done: nothing is registered before that. */
+export function readServerCopy(): ServerCopy | null {
+	const { isOnboarded, firstLaunchAt, pushToken } = useInstall.getState();
+	if (!isOnboarded) return null;
+	return {
+		install: {
+			platform: Platform.select({
+				ios: "ios",
+				android: "android",
+				default: "web",
+			}),
+			firstLaunchAt: toInstant(firstLaunchAt),
+			pushToken,
+		},
+		purchase: usePlus.getState().proof ?? undefined,
+		prefs: {
+			...useNotificationPrefs.getState(),
+			...displayPrefsSchema.parse(useSettings.getState()),
+		},
+		places: listPlaces(usePlaces.getState()).map((place) => ({
+			...place,
+			...roundPosition(place),
+		})),
+	};
+}
+
+export function onServerCopyChange(listener: () => void): void {
+	for (const store of [
+		useInstall,
+		usePlus,
+		useNotificationPrefs,
+		useSettings,
+		usePlaces,
+	]) {
+		store.subscribe(listener);
+	}
+}
