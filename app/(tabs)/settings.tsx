@@ -1,0 +1,24 @@
+import { Page } from "@/components/frame/Page";
+import { LocationRow } from "@/components/location/LocationRow";
+import { PlanRow } from "@/components/plus/PlanRow";
+import { DisplayRows } from "@/components/settings/DisplayRows";
+import { Label } from "@/components/ui/Label";
+import { ValueRow } from "@/components/ui/ValueRow";
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+export default function SettingsScreen(): ReactNode {
+	return (
+		<Page title="Settings">
+			<PlanRow />
+			<LocationRow />
+			<DisplayRows />
+			<ValueRow label="Data sources" onPress={() => router.push("/sources")} />
+			<ValueRow label="Privacy" onPress={() => router.push("/privacy")} />
+			<Label size="caption" tone="grey">
+				Coatcheck {Constants.expoConfig?.version}
+			</Label>
+		</Page>
+	);
+}

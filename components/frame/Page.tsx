@@ -1,0 +1,85 @@
+import { Notice } from "@/components/ui/Notice";
+import { useTheme } from "@/components/ui/theme";
+import { useStorageHealth } from "@/stores/storageHealth";
+import type { PropsWithChildren, ReactNode } from "react";
+import {
+	StyleSheet,
+	View,
+	type ScrollViewProps,
+	type ViewStyle,
+} from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { PageHeader, type PageHeaderProps } from "./PageHeader";
+import { ScrollArea } from "./ScrollArea";
+
+const COLUMN_WIDTH = 560;
+
+/** The background, the safe area and the header. For a page that scrolls itself. */
+export function PageFrame({
+	children,
+	...header
+}: PropsWithChildren<PageHeaderProps>): ReactNode {
+	const { colors } = useTheme();
+	const column = useColumnStyle();
+	const isUnsaved = useStorageHealth(({ unsaved }) => unsaved.length > 0);
+	return (
+		<SafeAreaView
+			role="main"
+			style={[styles.frame, { backgroundColor: colors.paper }]}
+		>
+			<PageHeader {...header} />
+			{isUnsaved && (
+				<View style={[column, styles.notice]}>
+					<Notice text="Changes can't be saved on this device. Free some storage to keep them." />
+				</View>
+			)}
+			{children}
+		</SafeAreaView>
+	);
+}
+
+/** Centres content at a readable width, inside the page's margins. */
+export function useColumnStyle(columns: number = 1): ViewStyle {
+	const { gutter, scale } = useTheme();
+	return {
+		width: "100%",
+		maxWidth: COLUMN_WIDTH * columns * scale,
+		alignSelf: "center",
+		paddingHorizontal: gutter,
+	};
+}
+
+export interface PageProps
+	extends PageHeaderProps, Pick<ScrollViewProps, "refreshControl"> {
+	/** The space between sections. */
+	gap?: number;
+	columns?: 1 | 2;
+}
+
+/** A screen: the frame around a scrolling list of sections. */
+export function Page({
+	gap = 22,
+	columns,
+	refreshControl,
+	children,
+	...header
+}: PropsWithChildren<PageProps>): ReactNode {
+	const { scale } = useTheme();
+	const column = useColumnStyle(columns);
+	return (
+		<PageFrame {...header}>
+			<ScrollArea
+				refreshControl={refreshControl}
+				contentContainerStyle={[styles.content, column, { gap: gap * scale }]}
+			>
+				{children}
+			</ScrollArea>
+		</PageFrame>
+	);
+}
+
+const styles = StyleSheet.create({
+	frame: { flex: 1 },
+	notice: { paddingBottom: 12 },
+	content: { flexGrow: 1, paddingTop: 2, paddingBottom: 20 },
+});

@@ -1,0 +1,35 @@
+import { Label } from "@/components/ui/Label";
+import { WeatherIcon } from "@/components/weather/WeatherIcon";
+import type { Briefing } from "@coatcheck/core/wording/briefing";
+import { describeConditions } from "@coatcheck/core/wording/tiles";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+export function Headline({ briefing }: { briefing: Briefing }): ReactNode {
+	const { now } = briefing.outlook;
+	return (
+		<View>
+			<View style={styles.row}>
+				<WeatherIcon
+					conditionCode={now.conditionCode}
+					isNight={now.isDaylight === false}
+					size={62}
+				/>
+				<Label size="hero">{briefing.format.temp(now.temp)}</Label>
+			</View>
+			<Label size="lead" isCentered>
+				{describeConditions(briefing)}
+			</Label>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "center",
+		columnGap: 16,
+	},
+});

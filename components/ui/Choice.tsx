@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import type { Action } from "./Button";
+import { Label, type LabelSize } from "./Label";
+import { Touchable } from "./Touchable";
+
+interface ChoiceProps extends Action {
+	note?: string | null;
+	isChosen: boolean;
+	size?: LabelSize;
+}
+
+/** One option of several; an underline marks the chosen one. */
+export function Choice({
+	label,
+	note,
+	isChosen,
+	size = "verdict",
+	...action
+}: ChoiceProps): ReactNode {
+	return (
+		<Touchable
+			role="radio"
+			label={note ? `${label}, ${note}` : label}
+			aria-checked={isChosen}
+			{...action}
+		>
+			<Label size={size} isUnderlined={isChosen}>
+				{label}
+			</Label>
+			{note ? <Label tone="grey">{note}</Label> : null}
+		</Touchable>
+	);
+}

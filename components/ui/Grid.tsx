@@ -1,0 +1,25 @@
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "./theme";
+
+const LARGE_TEXT_SCALE = 1.3;
+
+/** Three columns, or two when the user's text is large. */
+export function Grid({ children }: PropsWithChildren): ReactNode {
+	const { scale, textScale } = useTheme();
+	const cell =
+		textScale / scale >= LARGE_TEXT_SCALE ? styles.half : styles.third;
+	return (
+		<View style={[styles.grid, { rowGap: 10 * scale }]}>
+			{Children.map(children, (child) => (
+				<View style={cell}>{child}</View>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: "row", flexWrap: "wrap" },
+	third: { width: "33.33%" },
+	half: { width: "50%" },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { TEXT_FONT } from "./fonts";
+import type { Tone } from "./palette";
+import { BROWSER_FONT_SCALE, useTheme } from "./theme";
+
+/** Font size and line height. */
+const SIZES = {
+	hero: [84, 92],
+	figure: [56, 64],
+	heading: [38, 46],
+	verdict: [25, 30],
+	title: [20, 25],
+	lead: [17, 22],
+	body: [15, 20],
+	caption: [13, 17],
+} as const;
+export type LabelSize = keyof typeof SIZES;
+
+export interface LabelProps extends TextProps {
+	size?: LabelSize;
+	tone?: Tone;
+	isUnderlined?: boolean;
+	isCentered?: boolean;
+}
+
+export function Label({
+	size = "body",
+	tone = "ink",
+	isUnderlined = false,
+	isCentered = false,
+	style,
+	...props
+}: LabelProps): ReactNode {
+	const { colors, scale } = useTheme();
+	const [fontSize, lineHeight] = SIZES[size].map(
+		(points) => points * scale * BROWSER_FONT_SCALE,
+	);
+	return (
+		<Text
+			{...props}
+			style={[
+				styles.text,
+				isUnderlined && styles.underlined,
+				isCentered && styles.centered,
+				{ color: colors[tone], fontSize, lineHeight },
+				style,
+			]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	text: { fontFamily: TEXT_FONT, flexShrink: 1 },
+	underlined: { textDecorationLine: "underline" },
+	centered: { textAlign: "center" },
+});

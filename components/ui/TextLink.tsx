@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Action } from "./Button";
+import { Label, type LabelProps } from "./Label";
+import { Touchable } from "./Touchable";
+
+interface TextLinkProps extends Action, Pick<LabelProps, "size" | "tone"> {
+	role?: "link" | "button";
+}
+
+export function TextLink({
+	role = "link",
+	size,
+	tone,
+	...action
+}: TextLinkProps): ReactNode {
+	return (
+		<Touchable role={role} {...action} style={styles.link}>
+			<Label size={size} tone={tone} isUnderlined>
+				{action.label}
+			</Label>
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	link: { maxWidth: "100%" },
+});

@@ -1,0 +1,31 @@
+import { followInBackground } from "@/location/followInBackground";
+import { createBackgroundLocator } from "@/platform/backgroundLocator";
+import { billing } from "@/platform/billing";
+import { deviceWeather } from "@/platform/deviceWeather";
+import { createHttpClient } from "@/platform/http";
+import { identity } from "@/platform/identity";
+import { locator } from "@/platform/locator";
+import { push } from "@/platform/push";
+import { connectToServer } from "@/platform/server";
+import { startApp } from "@/runtime/startApp";
+import type { Services } from "@/services/Services";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("This build was made without EXPO_PUBLIC_API_URL");
+
+const server = connectToServer(createHttpClient(apiUrl, identity));
+
+const services: Services = {
+	...server,
+	now: () => Date.now(),
+	weather: deviceWeather ?? server.weather,
+	identity,
+	locator,
+	backgroundLocator: createBackgroundLocator((fix) =>
+		followInBackground(services, fix),
+	),
+	push,
+	billing,
+};
+
+startApp(services);

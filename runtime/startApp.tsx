@@ -1,0 +1,69 @@
+import { loadFonts } from "@/components/ui/fonts";
+import { ThemeProvider } from "@/components/ui/theme";
+import { ServicesContext } from "@/hooks/useServices";
+import { superviseBackgroundTask } from "@/location/followInBackground";
+import { queryClient } from "@/queries/client";
+import type { Services } from "@/services/Services";
+import { startClock } from "@/stores/clock";
+import { startWriteQueue } from "@/sync/writeQueue";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import {
+	Fragment,
+	useEffect,
+	useState,
+	type ComponentType,
+	type PropsWithChildren,
+	type ReactNode,
+} from "react";
+import { watchDeviceSignals } from "./deviceSignals";
+import { restoreState } from "./restoreState";
+
+const routes = require.context("../app", true, /\.tsx$/);
+
+/** Both entry points end here. `Frame` lets one of them draw around the app. */
+export function startApp(
+	services: Services,
+	Frame: ComponentType<PropsWithChildren> = Fragment,
+): void {
+	void SplashScreen.preventAutoHideAsync();
+	// Not yet: a headless launch runs this file too, and mounts nothing.
+	let preparing: Promise<void> | undefined;
+
+	function App(): ReactNode {
+		const [isReady, setIsReady] = useState(false);
+		useEffect(() => {
+			preparing ??= prepare(services);
+			void preparing.then(() => setIsReady(true));
+		}, []);
+		useEffect(() => {
+			if (isReady) SplashScreen.hide();
+		}, [isReady]);
+
+		return (
+			isReady && (
+				<ServicesContext value={services}>
+					<QueryClientProvider client={queryClient}>
+						<ThemeProvider>
+							<Frame>
+								<ExpoRoot context={routes} />
+							</Frame>
+						</ThemeProvider>
+					</QueryClientProvider>
+				</ServicesContext>
+			)
+		);
+	}
+
+	registerRootComponent(App);
+}
+
+async function prepare(services: Services): Promise<void> {
+	watchDeviceSignals();
+	await Promise.all([restoreState(services), loadFonts()]);
+	startClock(services.now);
+	startWriteQueue(services);
+	superviseBackgroundTask(services);
+}

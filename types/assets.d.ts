@@ -1,0 +1,12 @@
+declare module "*.svg" {
+	import type { ComponentType } from "react";
+	import type { SvgProps } from "react-native-svg";
+
+	const Drawing: ComponentType<SvgProps>;
+	export default Drawing;
+}
+
+declare module "*.ttf" {
+	const assetId: number;
+	export default assetId;
+}
