@@ -1,3 +1,4 @@
+import { preloadScreens } from "@/components/frame/lazyScreen";
 import { loadFonts } from "@/components/ui/fonts";
 import { ThemeProvider } from "@/components/ui/theme";
 import { ServicesContext } from "@/hooks/useServices";
@@ -20,6 +21,8 @@ import {
 } from "react";
 import { watchDeviceSignals } from "./deviceSignals";
 import { restoreState } from "./restoreState";
+
+const WARM_UP_DELAY_MS = 2000;
 
 const routes = require.context("../app", true, /\.tsx$/);
 
@@ -66,4 +69,11 @@ async function prepare(services: Services): Promise<void> {
 	startClock(services.now);
 	startWriteQueue(services);
 	superviseBackgroundTask(services);
+	setTimeout(warmUp, WARM_UP_DELAY_MS);
+}
+
+/** With Home on screen, gets the other screens ready. */
+function warmUp(): void {
+	for (const route of routes.keys()) routes(route);
+	preloadScreens();
 }
