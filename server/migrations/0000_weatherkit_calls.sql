@@ -1,0 +1,4 @@
+CREATE TABLE "weatherkit_calls" (
+	"day" date PRIMARY KEY NOT NULL,
+	"calls" integer NOT NULL
+);
