@@ -4,14 +4,27 @@ import { PUSH_CHANNEL_IDS } from "@coatcheck/core/api/push";
 import * as Notifications from "expo-notifications";
 import withTimeout from "p-timeout";
 
+// Without a handler, a push that arrives while the app is open stays hidden.
+Notifications.setNotificationHandler({
+	handleNotification: async () => ({
+		shouldShowBanner: true,
+		shouldShowList: true,
+		shouldPlaySound: false,
+		shouldSetBadge: false,
+	}),
+});
+
+/**
+ * Android's `status` is "denied" before it has ever asked, and its `granted`
+ * ignores the app's notification switch.
+ */
 function toPermission({
-	granted,
 	status,
+	granted,
+	canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission {
-	if (granted) return "granted";
-	return status === Notifications.PermissionStatus.UNDETERMINED
-		? "notAsked"
-		: "refused";
+	if (status === Notifications.PermissionStatus.GRANTED) return "granted";
+	return canAskAgain && !granted ? "notAsked" : "refused";
 }
 
 function readPlaceId({ request }: Notifications.Notification): string | null {
@@ -42,14 +55,6 @@ export const push: PushChannel = {
 	async register() {
 		if ((await push.getPermission()) !== "granted") return null;
 		await createChannels();
-		Notifications.setNotificationHandler({
-			handleNotification: async () => ({
-				shouldShowBanner: true,
-				shouldShowList: true,
-				shouldPlaySound: false,
-				shouldSetBadge: false,
-			}),
-		});
 		const token = await withTimeout(Notifications.getDevicePushTokenAsync(), {
 			milliseconds: REQUEST_TIMEOUT_MS,
 		});

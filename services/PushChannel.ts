@@ -1,3 +1,4 @@
+/** "refused" can be undone only in the system's settings. */
 export type PushPermission = "notAsked" | "granted" | "refused" | "unsupported";
 
 export interface ReceivedPush {

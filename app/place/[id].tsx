@@ -1,21 +1,17 @@
-import { useAccess } from "@/hooks/useAccess";
-import { listPlaces, selectPlace, usePlaces } from "@/stores/places";
-import { getLinkedPlace } from "@coatcheck/core/plus/gate";
+import { selectLinkedPlace } from "@/components/places/selectLinkedPlace";
+import { useServices } from "@/hooks/useServices";
 import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback } from "react";
 
-/** Where pushes and widgets link to. It picks the place and moves on to Home. */
+/** Where widgets link to. It picks the place and moves on to Home. */
 export default function PlaceLinkScreen(): null {
 	const { id } = useLocalSearchParams<{ id: string }>();
-	const access = useAccess();
+	const { now } = useServices();
 	useFocusEffect(
 		useCallback(() => {
-			selectPlace(
-				getLinkedPlace(access, listPlaces(usePlaces.getState()), id)?.id ??
-					null,
-			);
+			selectLinkedPlace(id, now());
 			router.dismissTo("/");
-		}, [access, id]),
+		}, [id, now]),
 	);
 	return null;
 }
