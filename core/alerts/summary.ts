@@ -1,0 +1,61 @@
+import { adviseUmbrella } from "../guidance/umbrella";
+import { readWallClock } from "../time/wallClock";
+import { getFeltTemp, toUvBand, whole } from "../weather/measures";
+import {
+	getNextHours,
+	getRestOfToday,
+	type Hour,
+	type Outlook,
+} from "../weather/outlook";
+import {
+	ALERT_HOURS,
+	getTodaysRange,
+	measureRange,
+	type TempRange,
+} from "./baseline";
+import { findHazards, type Hazard } from "./hazards";
+import type { SummaryType } from "./pushTypes";
+
+// By the clock, since a northern summer's daylight starts while people sleep.
+const DAYTIME = { fromHour: 8, untilHour: 18 };
+
+/** What a summary says about a place, whoever reads it. */
+export interface Summary extends TempRange {
+	/** The coldest that it feels while people are out. */
+	dressFor: number;
+	hazards: Hazard[];
+	/** Equal for two summaries when the second is routine. */
+	digest: string;
+}
+
+export function summarize(outlook: Outlook, type: SummaryType): Summary {
+	const isMorning = type === "summaryMorning";
+	const hours = getRestOfToday(outlook);
+	const daytime = isMorning ? pickDaytime(hours, outlook.timeZone) : [];
+	const { low, high } =
+		(isMorning && getTodaysRange(outlook)) || measureRange(hours);
+	// A summary moves the baseline, so it tells all that an alert would have.
+	const ahead = getNextHours(outlook, ALERT_HOURS);
+	return {
+		low,
+		high,
+		dressFor: Math.min(
+			...(daytime.length > 0 ? daytime : hours).map(getFeltTemp),
+		),
+		hazards: findHazards(hours.length > ahead.length ? hours : ahead),
+		digest: [
+			whole(high),
+			whole(low),
+			adviseUmbrella(outlook).need,
+			Math.max(...hours.map(({ aqi }) => aqi ?? 0)),
+			toUvBand(Math.max(...hours.map(({ uvIndex }) => uvIndex ?? 0))),
+		].join(),
+	};
+}
+
+function pickDaytime(hours: Hour[], timeZone: string): Hour[] {
+	return hours.filter(({ start }) => {
+		const { hour } = readWallClock(start, timeZone);
+		return hour >= DAYTIME.fromHour && hour < DAYTIME.untilHour;
+	});
+}
