@@ -77,7 +77,7 @@ function describeRainComing(briefing: Briefing, hours: Hour[]): Wording {
 	const amount =
 		type === "rain" &&
 		totalMm >= UMBRELLA_TOTAL_MM &&
-		`${format.rain(totalMm)} in the next ${ALERT_HOURS} hours`;
+		`${format.rain(totalMm)} over the next ${ALERT_HOURS} hours`;
 	if (outlook.isFalling) {
 		const falling = outlook.now.precipType ?? type;
 		return {
