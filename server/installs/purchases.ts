@@ -1,7 +1,7 @@
 import { ApiError } from "@coatcheck/core/api/errors";
 import type { PurchaseProof } from "@coatcheck/core/plus/entitlement";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@coatcheck/core/time/durations";
-import { eq, inArray, lte } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 import type { PurchaseReference, StoreCheck } from "../billing/StoreCheck";
 import type { Database, Transaction } from "../db/database";
 import type { Logger } from "../logger";
@@ -67,7 +67,7 @@ export async function recheckPurchases(
 		const claimed = await db
 			.update(installs)
 			.set({ recheckAt: now() + RETRY_MS })
-			.where(inArray(installs.id, due))
+			.where(sql`${installs.id} = any(array${due})`)
 			.returning();
 		if (claimed.length === 0) return;
 		await Promise.all(claimed.map((install) => recheck(services, install)));
