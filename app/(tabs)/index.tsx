@@ -7,6 +7,7 @@ import { Headline } from "@/components/home/Headline";
 import { HomeNotices } from "@/components/home/HomeNotices";
 import { HomePage } from "@/components/home/HomePage";
 import { OutfitStages } from "@/components/home/OutfitStages";
+import { HomeChart } from "@/components/hourly/HomeChart";
 import { WithShownPlace } from "@/components/location/WithShownPlace";
 import type { ReactNode } from "react";
 
@@ -33,6 +34,7 @@ export default function HomeScreen(): ReactNode {
 									<>
 										<ChangesAhead briefing={data.briefing} />
 										<OutfitStages briefing={data.briefing} />
+										<HomeChart briefing={data.briefing} />
 										<Attribution {...data} />
 									</>
 								}

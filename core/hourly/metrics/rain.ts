@@ -1,0 +1,111 @@
+import {
+	findRainSpells,
+	judgeRain,
+	LIKELY_RAIN_PERCENT,
+	POSSIBLE_RAIN_PERCENT,
+	UMBRELLA_TOTAL_MM,
+	type RainSpell,
+	type UmbrellaNeed,
+} from "../../guidance/rainSpells";
+import type { Hour } from "../../weather/outlook";
+import { isWet, type RainTally } from "../../weather/precipitation";
+import type { Briefing } from "../../wording/briefing";
+import { joinSentences, nameRain, PRECIP_NAMES } from "../../wording/phrases";
+import { findPeak } from "../findPeak";
+import type { MetricSpec } from "../metricSpec";
+import { sayFrom, sayPeriod } from "../moments";
+
+const WEIGHTS: Record<UmbrellaNeed, number> = { none: 0, maybe: 1, yes: 2 };
+
+export const RAIN: MetricSpec = {
+	name: "Rain",
+
+	// A wet hour whose chance is unknown has no bar, but it is no gap either.
+	measure: (hour) => hour.precipProb ?? (isWet(hour) ? 0 : null),
+
+	read(briefing) {
+		const spells = findRainSpells(briefing.outlook.hours);
+		return (hour) => ({
+			value: briefing.format.percent(hour.precipProb),
+			detail: describeAmount(briefing, hour),
+			advice: adviseOnRain(
+				hour,
+				spells.find((spell) => spell.hours.includes(hour)),
+			),
+		});
+	},
+
+	plot({ outlook, format }, trace) {
+		const amounts = outlook.hours.map((hour) => hour.precipMm ?? 0);
+		const max = Math.max(UMBRELLA_TOTAL_MM, ...amounts);
+		return {
+			shape: "bars",
+			domain: [0, 100],
+			marks: [0, POSSIBLE_RAIN_PERCENT, LIKELY_RAIN_PERCENT, 100],
+			nameMark: format.percent,
+			strip: {
+				kind: "amounts",
+				amounts: trace((hour) => hour.precipMm),
+				max,
+				maxLabel: format.rain(max),
+			},
+		};
+	},
+
+	summarize(briefing, hours) {
+		const spells = findRainSpells(hours);
+		if (spells.length === 0) return describeNoSpell(briefing, hours);
+		const main = findPeak(spells, ({ need }) => WEIGHTS[need]);
+		const other = spells.find((each) => each !== main && each.need !== "none");
+		const sentence = describeSpell(briefing, main);
+		if (!other) return sentence;
+		const from = sayFrom(briefing, other.start);
+		return other.start < main.start
+			? joinSentences(`${nameRain(other)} ${from}`, sentence)
+			: joinSentences(
+					sentence,
+					`More ${other.need === "yes" ? from : `possible ${from}`}`,
+				);
+	},
+};
+
+function describeAmount({ format }: Briefing, hour: Hour): string | undefined {
+	const type = hour.precipType ?? "rain";
+	const amount = format.rain(hour.precipMm);
+	if (type !== "rain" && (isWet(hour) || hour.precipProb || hour.precipMm)) {
+		// Bare millimetres of snow would be read as its depth.
+		return hour.precipMm
+			? `${PRECIP_NAMES[type]}, ${amount} as water`
+			: `As ${type}`;
+	}
+	if (hour.precipMm === null) return undefined;
+	return hour.precipMm > 0 ? `${amount} of rain` : amount;
+}
+
+/** By the hour's whole spell, as Home's "Changes ahead" judges it. */
+function adviseOnRain(hour: Hour, spell: RainSpell | undefined): string {
+	if (!spell) return hour.precipProb || hour.precipMm ? "Mostly dry" : "Dry";
+	if (spell.need === "none") return nameRain(spell);
+	return spell.need === "yes" ? "Take an umbrella" : "Maybe an umbrella";
+}
+
+function describeSpell(briefing: Briefing, spell: RainSpell): string {
+	const likely = spell.peakChance >= LIKELY_RAIN_PERCENT ? " likely" : "";
+	return `${nameRain(spell)}${likely} ${sayPeriod(briefing, spell)}${sayTotal(briefing, spell)}`;
+}
+
+function describeNoSpell(briefing: Briefing, hours: Hour[]): string {
+	const rain = judgeRain(hours);
+	// Traces can add up to an umbrella without any one hour being wet.
+	if (rain.totalMm > 0)
+		return `Traces of ${rain.type}${sayTotal(briefing, rain)}`;
+	if (rain.peakChance > 0)
+		return `${PRECIP_NAMES[rain.type]} is unlikely: ${briefing.format.percent(rain.peakChance)} at most`;
+	return "No rain or snow in the forecast";
+}
+
+function sayTotal({ format }: Briefing, { type, totalMm }: RainTally): string {
+	return type === "rain" && totalMm > 0
+		? `, ${format.rain(totalMm)} in all`
+		: "";
+}
