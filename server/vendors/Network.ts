@@ -6,10 +6,8 @@ export interface Network {
 	timeoutMs: number;
 }
 
-/** Leaves a purchase check time to answer before the app gives up. */
-export const VENDOR_TIMEOUT_MS = 5 * SECOND_MS;
-
-export const INTERNET: Network = { fetch, timeoutMs: VENDOR_TIMEOUT_MS };
+/** The limit leaves a purchase check time to answer before the app gives up. */
+export const INTERNET: Network = { fetch, timeoutMs: 5 * SECOND_MS };
 
 /** Not the message, which may quote an address or a page that holds a token. */
 export function nameFault(error: unknown): string {
