@@ -1,0 +1,97 @@
+import { between, makeBriefing } from "@/test/support/weather";
+import { expect, test } from "vitest";
+import { explainUmbrella } from "../wording/umbrella";
+
+function ask(weather) {
+	const briefing = makeBriefing(weather);
+	return [briefing.guidance.umbrella.need, explainUmbrella(briefing)];
+}
+
+const RAIN = { precipProb: 70, precipMm: 1 };
+
+test.each([
+	[29, "none", "Dry for the rest of the day"],
+	[30, "maybe", "30% chance of rain, 15:00–17:00"],
+	[59, "maybe", "59% chance of rain, 15:00–17:00"],
+	[60, "yes", "60% chance of rain, 15:00–17:00"],
+])("a chance of %s is %s", (precipProb, ...answer) => {
+	expect(ask({ hours: between(15, 17, { precipProb }) })).toEqual(answer);
+});
+
+test.each([
+	[0.34, "none", "A few drops possible from 14:00"],
+	[0.35, "yes", "1 mm of rain, 14:00–16:00"],
+])("0.6 mm and %s mm add up to %s", (precipMm, ...answer) => {
+	expect(ask({ hours: { 14: { precipMm: 0.6 }, 15: { precipMm } } })).toEqual(
+		answer,
+	);
+});
+
+test("traces that wet no hour still add up", () => {
+	expect(ask({ at: "2027-03-02T07:00:00Z", all: { precipMm: 0.09 } })).toEqual([
+		"yes",
+		"1 mm of rain before dark",
+	]);
+});
+
+test("rain after dark needs no umbrella, but is named", () => {
+	expect(ask({ hours: between(18, 21, RAIN) })).toEqual([
+		"none",
+		"Dry until dark. Rain from 18:00",
+	]);
+});
+
+test("rain before dawn needs no umbrella, but is named", () => {
+	expect(
+		ask({ at: "2027-03-02T04:10:00Z", hours: between(4, 6, RAIN) }),
+	).toEqual(["none", "Rain until 06:00, then a dry day"]);
+});
+
+test.each([
+	["19:00", 23, "yes"],
+	["19:00", 24, "none"],
+	["23:00", 25, "yes"],
+	["23:00", 26, "none"],
+])("after dark, at %s, rain in hour %s is %s", (time, hour, need) => {
+	expect(
+		ask({ at: `2027-03-02T${time}:00Z`, hours: { [hour]: RAIN } })[0],
+	).toBe(need);
+});
+
+test("the polar night looks at the whole day", () => {
+	expect(ask({ all: { isDaylight: false }, hours: { 22: RAIN } })).toEqual([
+		"yes",
+		"70% chance of rain, 22:00–23:00",
+	]);
+});
+
+test("tomorrow's rain does not count under the midnight sun", () => {
+	expect(ask({ all: { isDaylight: true }, hours: { 24: RAIN } })[0]).toBe(
+		"none",
+	);
+});
+
+test("falling rain is a yes, whatever the hour's forecast", () => {
+	expect(ask({ current: { conditionCode: "Drizzle" } })).toEqual([
+		"yes",
+		"Raining now, until 09:00",
+	]);
+});
+
+test("several spells are called on and off", () => {
+	expect(ask({ hours: { 10: RAIN, 15: RAIN } })[1]).toBe(
+		"70% chance of rain, on and off 10:00–16:00",
+	);
+});
+
+test("snow is called snow and has no millimetres", () => {
+	const snow = { precipProb: 40, precipMm: 2, precipType: "snow" };
+	expect(ask({ hours: { 12: snow } })).toEqual([
+		"yes",
+		"Snow expected, 12:00–13:00",
+	]);
+});
+
+test("with no hours it claims only the present", () => {
+	expect(ask({ hourCount: 0 })).toEqual(["none", "Dry for now"]);
+});

@@ -1,0 +1,31 @@
+import { expect, test } from "vitest";
+import { inventReading } from "./climate";
+import { listTimes } from "./sampleReply";
+
+const readFortnight = (lat, lon, date) =>
+	listTimes(Date.parse(date), 3_600_000, 14 * 24).map((time) =>
+		inventReading({ lat, lon }, time),
+	);
+
+test.each([
+	["Bristol in January", 51, -3, "2027-01-10", 0, 9],
+	["Bristol in July", 51, -3, "2027-07-10", 14, 22],
+	["Sydney in January", -34, 151, "2027-01-10", 20, 28],
+	["Singapore in April", 1, 104, "2027-04-10", 25, 30],
+])("%s is believably warm", (_name, lat, lon, date, low, high) => {
+	const readings = readFortnight(lat, lon, date);
+	const mean =
+		readings.reduce((sum, { temperature }) => sum + temperature, 0) /
+		readings.length;
+	expect(mean).toBeGreaterThan(low);
+	expect(mean).toBeLessThan(high);
+});
+
+test("Tromsø has its polar night and its midnight sun", () => {
+	expect(
+		readFortnight(70, 19, "2027-12-12").some(({ daylight }) => daylight),
+	).toBe(false);
+	expect(
+		readFortnight(70, 19, "2027-06-12").every(({ daylight }) => daylight),
+	).toBe(true);
+});
