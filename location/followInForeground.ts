@@ -39,15 +39,12 @@ export function followInForeground(services: Services): () => void {
 	};
 }
 
-/** "Allow" and "Use my location". True if the system agreed. */
-export async function askForLocation({ locator }: Services): Promise<boolean> {
+/** "Allow" and "Use my location". */
+export async function askForLocation({ locator }: Services): Promise<void> {
 	const access = await locator.requestAccess();
 	const isGranted = access === "granted";
 	useLocationChoices.setState({ isDeclined: false });
 	useLocationStatus.setState({ state: isGranted ? "locating" : access });
-	if (isGranted) {
-		selectPlace(null);
-		restartWatch?.();
-	}
-	return isGranted;
+	if (isGranted) selectPlace(null);
+	restartWatch?.();
 }

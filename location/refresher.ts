@@ -69,7 +69,7 @@ export async function retryMove(services: Services): Promise<void> {
 
 /** Stops using the current location, and drops any move that is under way. */
 export function leaveCurrentLocation(): void {
-	if (journey.pending) journey = { pending: null, lastAttempt: null };
+	journey = { pending: null, lastAttempt: null };
 	useLocationStatus.setState({ hasMoveFailed: false });
 	if (usePlaces.getState().isCurrentInUse)
 		usePlaces.setState({ isCurrentInUse: false });

@@ -20,12 +20,17 @@ const makeEntitlement = (plan, time) =>
 export class App {
 	/** Every call to the backend: `{ method, path, query, body }`. */
 	requests = [];
+	#unanswered = new Set();
 
 	constructor(page, siteUrl, apiUrl) {
 		Object.assign(this, { page, siteUrl, apiUrl });
+		for (const end of ["requestfinished", "requestfailed"]) {
+			page.on(end, (request) => this.#unanswered.delete(request));
+		}
 		page.on("request", (request) => {
 			const { origin, pathname, searchParams } = new URL(request.url());
 			if (origin !== this.apiUrl) return;
+			this.#unanswered.add(request);
 			this.requests.push({
 				method: request.method(),
 				path: pathname,
@@ -126,6 +131,20 @@ export class App {
 	async leaveAndReturn() {
 		await this.setInForeground(false);
 		await this.setInForeground(true);
+	}
+
+	/** Waits until the app has stopped talking to the backend. */
+	async settle() {
+		let seen;
+		do {
+			seen = this.requests.length;
+			await expect
+				.poll(() => this.#unanswered.size, { intervals: [20] })
+				.toBe(0);
+			await this.page.evaluate(
+				() => new Promise((resolve) => setTimeout(resolve, 60)),
+			);
+		} while (seen !== this.requests.length);
 	}
 
 	readStore(name) {
