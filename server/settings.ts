@@ -3,6 +3,19 @@ import type { Parser } from "@coatcheck/core/api/lenient";
 import { existsSync } from "node:fs";
 import { z } from "zod/v3";
 
+export function wholeNumber(
+	fallback: number,
+	{ min = 1, max = 1e9 }: { min?: number; max?: number } = {},
+): Parser<number> {
+	const message = `Expected a whole number from ${min} to ${max}`;
+	return z.coerce
+		.number({ errorMap: () => ({ message }) })
+		.int()
+		.min(min)
+		.max(max)
+		.default(fallback);
+}
+
 /** What every program needs. An entry point adds its features' own with `.and()`. */
 export const baseSettingsSchema = z.object({
 	DATABASE_URL: z

@@ -2,6 +2,7 @@ import { SECOND_MS } from "@coatcheck/core/time/durations";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { Pool, type PoolConfig } from "pg";
 import type { Logger } from "../logger";
+import { isDatabaseDown, NoConnectionError } from "./outage";
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
@@ -26,5 +27,25 @@ export function connectDatabase(
 			logger.warn({ err }, "Lost a database connection"),
 		);
 	});
-	return drizzle(pool);
+	return Object.assign(drizzle(pool), { transaction: transactOn(pool) });
+}
+
+/**
+ * Drizzle's own keeps a connection for ever if BEGIN fails, so an outage drains
+ * the pool; and it hands one back mid-transaction if ROLLBACK times out.
+ */
+function transactOn(pool: Pool): Database["transaction"] {
+	return async (work, config) => {
+		const client = await pool.connect().catch((cause: unknown) => {
+			throw new NoConnectionError("The database does not answer", { cause });
+		});
+		try {
+			const result = await drizzle(client).transaction(work, config);
+			client.release();
+			return result;
+		} catch (error) {
+			client.release(isDatabaseDown(error));
+			throw error;
+		}
+	};
 }

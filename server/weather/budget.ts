@@ -1,0 +1,38 @@
+import { toInstant } from "@coatcheck/core/time/instant";
+import { lt, sql } from "drizzle-orm";
+import type { Database } from "../db/database";
+import type { Logger } from "../logger";
+import { weatherKitCalls } from "./schema";
+
+export interface Budget {
+	/** Counts one call. False, counting nothing, once the day's are spent. */
+	spend(now: number): Promise<boolean>;
+}
+
+/** Kept in the database, so that it holds across servers, workers and restarts. */
+export function createDailyBudget(
+	db: Database,
+	dailyCalls: number,
+	logger: Logger,
+): Budget {
+	let spentDay: string | undefined;
+	return {
+		async spend(now) {
+			const day = toInstant(now).slice(0, 10);
+			if (day === spentDay) return false;
+			const { rowCount } = await db
+				.insert(weatherKitCalls)
+				.values({ day, calls: 1 })
+				.onConflictDoUpdate({
+					target: weatherKitCalls.day,
+					set: { calls: sql`${weatherKitCalls.calls} + 1` },
+					setWhere: lt(weatherKitCalls.calls, dailyCalls),
+				});
+			if (rowCount) return true;
+			if (day !== spentDay)
+				logger.error({ dailyCalls }, "The day's WeatherKit budget is spent");
+			spentDay = day;
+			return false;
+		},
+	};
+}
