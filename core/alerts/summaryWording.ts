@@ -38,7 +38,7 @@ export function describeSummary(
 }
 
 /** The short form where the first spell explains the verdict, or else Home's reason. */
-function describeRain(briefing: Briefing): string {
+export function describeRain(briefing: Briefing): string {
 	const { outlook, guidance, format } = briefing;
 	const { need, spells } = guidance.umbrella;
 	const [first] = spells;

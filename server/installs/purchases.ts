@@ -14,8 +14,8 @@ import { installs } from "./schema";
 
 const RECHECKS_AT_ONCE = 20;
 const RETRY_MS = 5 * MINUTE_MS;
-/** For this long a store may still collect a failed payment, and so renew. */
-const RECOVERY_MS = 60 * DAY_MS;
+/** A failed payment or a three-month pause can end without the app noticing. */
+const RECOVERY_MS = 100 * DAY_MS;
 
 export interface PurchaseServices {
 	db: Database;

@@ -1,0 +1,78 @@
+import { loadInstalls } from "../installs/loadInstalls";
+import type { AlertServices } from "./AlertServices";
+import { shareBulletins } from "./bulletins";
+import { claimBatch, type Batch } from "./claimBatch";
+import { createCourier, type Courier } from "./courier";
+import { servePlace, type Served } from "./servePlace";
+import { settleBatch } from "./settleBatch";
+
+interface RoundOptions {
+	/** Ends the round after the batch in hand. */
+	signal?: AbortSignal;
+	/** Called when more is due than one batch holds. */
+	onBacklog?(): Promise<unknown>;
+}
+
+/** One round: batch after batch until nothing is due. Any number may run at once. */
+export async function sendDue(
+	services: AlertServices,
+	{ signal, onBacklog }: RoundOptions = {},
+): Promise<void> {
+	const { db, logger, senders, now } = services;
+	const couriers = new Map<string, Courier>();
+	for (const [platform, sender] of Object.entries(senders)) {
+		if (sender) couriers.set(platform, createCourier(sender, now));
+	}
+
+	while (!signal?.aborted) {
+		const batch = await claimBatch(db, now());
+		if (!batch) return;
+		if (batch.hasMore) await onBacklog?.();
+		const served = await serveBatch(services, batch, couriers);
+		await settleBatch(db, batch, served, now());
+
+		const hasFailure = served.some(({ outcome }) => outcome?.kind === "failed");
+		logger[hasFailure ? "error" : "info"](
+			{ places: served.length, pushes: countOutcomes(served) },
+			"Served a batch",
+		);
+	}
+}
+
+async function serveBatch(
+	services: AlertServices,
+	{ keys, deadline }: Batch,
+	couriers: Map<string, Courier>,
+): Promise<Served[]> {
+	const installs = await loadInstalls(
+		services.db,
+		keys.map(({ installId }) => installId),
+	);
+	const getBulletin = shareBulletins(services, deadline);
+	const now = services.now();
+	const served = await Promise.all(
+		keys.map(({ installId, id }) => {
+			const install = installs.get(installId);
+			const place = install?.places.find((each) => each.id === id);
+			if (!install || !place) return undefined;
+			const courier = couriers.get(install.platform);
+			const turn = { install, place, courier, getBulletin, now, deadline };
+			// Left unsettled, it comes round again when the claim runs out.
+			return servePlace(turn).catch((err: unknown) => {
+				services.logger.error({ err }, "A place could not be served");
+			});
+		}),
+	);
+	return served.filter((each) => each !== undefined);
+}
+
+function countOutcomes(served: readonly Served[]): Record<string, number> {
+	const counts: Record<string, number> = {};
+	for (const { outcome } of served) {
+		if (!outcome) continue;
+		const name =
+			outcome.kind === "sent" ? "sent" : `${outcome.kind}: ${outcome.reason}`;
+		counts[name] = (counts[name] ?? 0) + 1;
+	}
+	return counts;
+}
