@@ -1,4 +1,4 @@
-import { loadWeather, readSnapshot } from "@/queries/weather";
+import { loadWeather, readSnapshotAge } from "@/queries/weather";
 import type { Services } from "@/services/Services";
 import { useLocationChoices, useLocationStatus } from "@/stores/location";
 import { getCurrentLocation, getShownPlace, usePlaces } from "@/stores/places";
@@ -34,13 +34,13 @@ export function refreshIfDue(
 	const places = usePlaces.getState();
 	const used = getCurrentLocation(places);
 	const shown = getShownPlace(places, getAccess(readStanding(), now));
-	const snapshot = shown && readSnapshot(shown);
+
 	const { move, waitMs } = planRefresh({
 		...journey,
 		now,
 		used,
 		needsName: useLocationChoices.getState().needsName,
-		fetchedAt: snapshot ? Date.parse(snapshot.fetchedAt) : null,
+		weatherAgeMs: shown ? readSnapshotAge(shown) : Infinity,
 		fix,
 		isReturning,
 	});

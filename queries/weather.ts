@@ -4,11 +4,14 @@ import { toWeatherQuery } from "@coatcheck/core/api/lookups";
 import type { Town } from "@coatcheck/core/places/place";
 import { roundPosition } from "@coatcheck/core/places/position";
 import {
-	getSnapshotAge,
 	SNAPSHOT_FRESH_MS,
 	type Snapshot,
 } from "@coatcheck/core/weather/snapshot";
-import type { FetchQueryOptions, QueryKey } from "@tanstack/react-query";
+import type {
+	FetchQueryOptions,
+	QueryKey,
+	QueryState,
+} from "@tanstack/react-query";
 import { queryClient } from "./client";
 
 export function getWeatherKey(place: Town): QueryKey {
@@ -19,16 +22,36 @@ export function getAirKey(place: Town): QueryKey {
 	return ["air", roundPosition(place)];
 }
 
+/**
+ * Time on this device plus time in the server's cache. The second part is capped,
+ * or a device whose clock is wrong would find every new snapshot overdue.
+ */
+function measureAge({ data, dataUpdatedAt }: QueryState<Snapshot>): number {
+	if (!data) return Infinity;
+	const onServer = dataUpdatedAt - Date.parse(data.fetchedAt);
+	return (
+		measureTimeSince(dataUpdatedAt) +
+		Math.min(SNAPSHOT_FRESH_MS, Math.max(0, onServer))
+	);
+}
+
+function measureTimeSince(time: number): number {
+	return Math.abs(Date.now() - time);
+}
+
+/** Not zero for stale: to TanStack that is still fresh after the clock goes back. */
+function toStaleTime(age: number): number {
+	return age < SNAPSHOT_FRESH_MS ? Infinity : -Infinity;
+}
+
 export function weatherQuery(
-	{ weather, now }: Services,
+	{ weather }: Services,
 	place: Town,
 ): FetchQueryOptions<Snapshot> {
 	return {
 		queryKey: getWeatherKey(place),
 		queryFn: () => weather.getSnapshot(toWeatherQuery(place)),
-		// Time spent in the server's cache counts, so age is the snapshot's own.
-		staleTime: ({ state: { data } }) =>
-			data && getSnapshotAge(data, now()) < SNAPSHOT_FRESH_MS ? Infinity : 0,
+		staleTime: ({ state }) => toStaleTime(measureAge(state)),
 		// Retry must really try: the device may be wrong about being offline.
 		networkMode: "always",
 	};
@@ -42,10 +65,14 @@ export function airQuery(
 		queryKey: getAirKey(place),
 		queryFn: () => backend.getAirQuality(roundPosition(place)),
 		staleTime: ({ state }) =>
-			Math.abs(Date.now() - state.dataUpdatedAt) < SNAPSHOT_FRESH_MS
-				? Infinity
-				: 0,
+			toStaleTime(measureTimeSince(state.dataUpdatedAt)),
 	};
+}
+
+/** Infinite when there is no snapshot. */
+export function readSnapshotAge(place: Town): number {
+	const state = queryClient.getQueryState<Snapshot>(getWeatherKey(place));
+	return state ? measureAge(state) : Infinity;
 }
 
 export function readSnapshot(place: Town): Snapshot | undefined {

@@ -16,7 +16,7 @@ const plan = (facts) =>
 		now: 5 * MINUTE_MS,
 		used: ORIGIN,
 		needsName: false,
-		fetchedAt: 0,
+		weatherAgeMs: 5 * MINUTE_MS,
 		lastAttempt: { at: 0, position: ORIGIN },
 		pending: null,
 		fix: null,
@@ -80,9 +80,13 @@ test.each([
 ])(
 	"after %s minutes, returning: %s, due: %s",
 	(minutes, isReturning, isDue) => {
-		expect(plan({ now: minutes * MINUTE_MS, isReturning }).waitMs === 0).toBe(
-			isDue,
-		);
+		expect(
+			plan({
+				now: minutes * MINUTE_MS,
+				weatherAgeMs: Math.abs(minutes) * MINUTE_MS,
+				isReturning,
+			}).waitMs === 0,
+		).toBe(isDue);
 	},
 );
 

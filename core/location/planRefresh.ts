@@ -22,8 +22,8 @@ export interface RefreshFacts {
 	used: Position | null;
 	/** The server could not be asked for that place's name. */
 	needsName: boolean;
-	/** When the weather on screen was fetched. */
-	fetchedAt: number | null;
+	/** Of the weather on screen; infinite when there is none. */
+	weatherAgeMs: number;
 	lastAttempt: { at: number; position: Position | null } | null;
 	/** The previous plan's move, if it has not been made yet. */
 	pending: Fix | null;
@@ -41,20 +41,18 @@ export interface RefreshPlan {
 
 /** The one decision on when to fetch, in the foreground and the background. */
 export function planRefresh(facts: RefreshFacts): RefreshPlan {
-	const { now, fetchedAt, lastAttempt, isReturning } = facts;
-	// Absolute, so that a clock set back does not postpone everything.
-	const waitSince = (time: number | null, gap: number): number =>
-		time === null ? 0 : Math.max(0, gap - Math.abs(now - time));
-
+	const { now, weatherAgeMs, lastAttempt, isReturning } = facts;
 	const move = chooseMove(facts);
-	const pause = waitSince(lastAttempt?.at ?? null, LEAST_GAP_MS);
+	// Absolute, so that a clock set back does not postpone everything.
+	const sinceAttempt = lastAttempt ? Math.abs(now - lastAttempt.at) : Infinity;
+	const pause = Math.max(0, LEAST_GAP_MS - sinceAttempt);
 	if (move) {
 		const from = lastAttempt?.position;
 		const isJump = !from || measureDistanceKm(from, move) > JUMP_KM;
 		return { move, waitMs: isJump ? 0 : pause };
 	}
 	const maxAge = isReturning ? SNAPSHOT_FRESH_MS : REFRESH_EVERY_MS;
-	return { move, waitMs: Math.max(pause, waitSince(fetchedAt, maxAge)) };
+	return { move, waitMs: Math.max(pause, maxAge - weatherAgeMs) };
 }
 
 function chooseMove({
