@@ -1,3 +1,8 @@
 const { createMetroConfig } = require("./metro.base.config");
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+
+// The address is written into cached modules, whose keys know nothing of it.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL;
+
+module.exports = config;

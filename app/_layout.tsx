@@ -4,6 +4,7 @@ import { useTheme } from "@/components/ui/theme";
 import { Onboarding } from "@/components/onboarding/Onboarding";
 import { useEntitlementChecks } from "@/hooks/useEntitlementChecks";
 import { useFollowing } from "@/hooks/useFollowing";
+import { usePushChannel } from "@/hooks/usePushChannel";
 import { useInstall } from "@/stores/install";
 import { Stack, type ErrorBoundaryProps } from "expo-router";
 import { StatusBar } from "expo-status-bar";
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactNode {
 	const { colors, isDark } = useTheme();
 	useFollowing();
 	useEntitlementChecks();
+	usePushChannel();
 	useEffect(() => void setBackgroundColorAsync(colors.paper), [colors]);
 
 	return (

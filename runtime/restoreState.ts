@@ -8,26 +8,23 @@ import { usePlus } from "@/stores/plus";
 import { whenRestored } from "@/stores/savedStore";
 import { useNotificationPrefs, useSettings } from "@/stores/settings";
 
-let restoring: Promise<void> | undefined;
+const STORES = [
+	useInstall,
+	useSettings,
+	useNotificationPrefs,
+	usePlaces,
+	usePlus,
+	useLocationChoices,
+	useOutbox,
+];
+
+let restoring: Promise<unknown> | undefined;
 
 /** Loads all saved state, once. Screens and headless tasks both wait for it. */
-export function restoreState(services: Services): Promise<void> {
-	restoring ??= restore(services.now());
-	return restoring;
-}
-
-async function restore(now: number): Promise<void> {
-	const stores = [
-		useInstall,
-		useSettings,
-		useNotificationPrefs,
-		usePlaces,
-		usePlus,
-		useLocationChoices,
-		useOutbox,
-	];
-	await Promise.all([restoreCache(now), ...stores.map(whenRestored)]);
-	// The first launch starts the preview.
-	if (useInstall.getState().firstLaunchAt === 0)
-		useInstall.setState({ firstLaunchAt: now });
+export async function restoreState(services: Services): Promise<void> {
+	restoring ??= Promise.all([
+		restoreCache(services.now()),
+		...STORES.map(whenRestored),
+	]);
+	await restoring;
 }

@@ -6,6 +6,7 @@ import { superviseBackgroundTask } from "@/location/followInBackground";
 import { queryClient } from "@/queries/client";
 import type { Services } from "@/services/Services";
 import { startClock } from "@/stores/clock";
+import { useInstall } from "@/stores/install";
 import { startWriteQueue } from "@/sync/writeQueue";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { registerRootComponent } from "expo";
@@ -66,6 +67,10 @@ export function startApp(
 async function prepare(services: Services): Promise<void> {
 	watchDeviceSignals();
 	await Promise.all([restoreState(services), loadFonts()]);
+	// The preview starts here, and not when a widget runs us headlessly.
+	if (useInstall.getState().firstLaunchAt === 0) {
+		useInstall.setState({ firstLaunchAt: services.now() });
+	}
 	startClock(services.now);
 	startWriteQueue(services);
 	superviseBackgroundTask(services);

@@ -2,8 +2,10 @@ import { Icon } from "@/components/ui/Icon";
 import { GuidanceIcon } from "@/components/weather/GuidanceIcon";
 import { useServices } from "@/hooks/useServices";
 import { askForLocation } from "@/location/followInForeground";
+import { askForPush } from "@/push/registration";
 import { useInstall } from "@/stores/install";
 import { useLocationChoices, useLocationStatus } from "@/stores/location";
+import { usePushChoices } from "@/stores/push";
 import { useState, type ReactNode } from "react";
 import { OnboardingStep } from "./OnboardingStep";
 
@@ -62,6 +64,11 @@ export function Onboarding(): ReactNode {
 		leaveLocationStep();
 	}
 
+	function handleSkipPush(): void {
+		usePushChoices.setState({ isDeclined: true });
+		finish();
+	}
+
 	return step === "location" ? (
 		<OnboardingStep
 			key={step}
@@ -81,8 +88,8 @@ export function Onboarding(): ReactNode {
 			lead="Know without opening the app."
 			points={PUSHES}
 			smallPrint="Free for your first 3 days, then part of Plus. They make no sound at night."
-			onAllow={() => services.push.requestPermission().then(finish, finish)}
-			onSkip={finish}
+			onAllow={() => askForPush(services.push).then(finish)}
+			onSkip={handleSkipPush}
 		/>
 	);
 }

@@ -3,7 +3,7 @@ import { useTheme } from "@/components/ui/theme";
 import { getCondition } from "@coatcheck/core/weather/conditions";
 import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
-import { getSkyGlyph } from "./skyGlyphs";
+import { getSkyGlyph } from "@coatcheck/core/weather/skyGlyphs";
 
 interface WeatherIconProps {
 	conditionCode: string | null;

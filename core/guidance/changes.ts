@@ -25,7 +25,7 @@ import {
 export const NOTABLE_MOVE_CELSIUS = 5;
 const MAX_CHANGES = 6;
 
-const THRESHOLDS = {
+export const THRESHOLDS = {
 	poorAir: (hour: Hour) => reaches(hour.aqi, POOR_AIR),
 	strongGusts: (hour: Hour) => reaches(hour.windGust, STRONG_GUST_KMH),
 	windy: (hour: Hour) => reaches(hour.windGust, WINDY_GUST_KMH),

@@ -1,4 +1,4 @@
-import type { Sky } from "@coatcheck/core/weather/conditions";
+import type { Sky } from "./conditions";
 
 /** Code points in the Weather Icons font. */
 const GLYPHS: Record<Sky, [day: string, night?: string]> = {
