@@ -1,0 +1,77 @@
+import { sql, type SQL } from "drizzle-orm";
+import type { Database, Transaction } from "../db/database";
+import type { StationRow } from "./files/rows";
+import { lockAirTables } from "./lock";
+import { stageRows } from "./stageRows";
+
+export interface StoreCounts {
+	/** New or changed. */
+	stored: number;
+	unchanged: number;
+	duplicates: number;
+	oldForecasts: number;
+}
+
+// Without this, importing a file again later would turn its forecast into measurements.
+const dropOldForecasts = sql`
+	delete from staged using air_stations station, air_readings known
+	where may_be_forecast and known.is_forecast and known.station_id = station.id
+		and (station.lat, station.lon, station.name) = (staged.lat, staged.lon, staged.name)
+		and (known.time, known.pm25) = (staged.time, staged.pm25)`;
+
+// A forecast added to a publisher's station leaves that publisher's credit.
+const mergeStations = sql`
+	with named as (
+		select lat, lon, name, max(credit) as any_credit,
+			max(credit) filter (where not is_forecast) as measured_credit
+		from staged group by lat, lon, name
+	), credited as (
+		update air_stations known set credit = measured_credit from named
+		where (known.lat, known.lon, known.name) = (named.lat, named.lon, named.name)
+			and credit <> measured_credit
+	)
+	insert into air_stations (lat, lon, name, credit)
+	select lat, lon, name, coalesce(measured_credit, any_credit)
+	from named left join air_stations using (lat, lon, name)
+	where id is null order by lat, lon, name`;
+
+const keepLastOfDuplicates = sql`
+	create temporary table given on commit drop as
+	select distinct on (id, time, is_forecast)
+		id as station_id, time, pm25, is_hourly, is_forecast
+	from staged join air_stations using (lat, lon, name)
+	order by id, time, is_forecast, seq desc`;
+
+const mergeReadings = sql`
+	insert into air_readings as known (station_id, time, pm25, is_hourly, is_forecast)
+	select * from given
+	on conflict (station_id, time, is_forecast) do update
+		set pm25 = excluded.pm25, is_hourly = excluded.is_hourly
+		where (known.pm25, known.is_hourly) <> (excluded.pm25, excluded.is_hourly)`;
+
+async function countRows(tx: Transaction, statement: SQL): Promise<number> {
+	return (await tx.execute(statement)).rowCount ?? 0;
+}
+
+/** Stores all of a file's rows or, if reading them fails, none. */
+export function storeRows(
+	db: Database,
+	rows: AsyncIterable<StationRow>,
+	onProgress?: (rowCount: number) => void,
+): Promise<StoreCounts> {
+	return db.transaction(async (tx) => {
+		// Staging takes no lock, so a slow download holds up no other import.
+		const staged = await stageRows(tx, rows, onProgress);
+		await lockAirTables(tx);
+		const oldForecasts = await countRows(tx, dropOldForecasts);
+		await tx.execute(mergeStations);
+		const given = await countRows(tx, keepLastOfDuplicates);
+		const stored = await countRows(tx, mergeReadings);
+		return {
+			stored,
+			unchanged: given - stored,
+			duplicates: staged - oldForecasts - given,
+			oldForecasts,
+		};
+	});
+}
