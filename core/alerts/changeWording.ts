@@ -70,14 +70,20 @@ function describeChange(
 	}
 }
 
-function describeRainComing(briefing: Briefing, hours: Hour[]): Wording {
+function describeRainComing(briefing: Briefing, ahead: Hour[]): Wording {
 	const { outlook, format } = briefing;
-	const rain = judgeRain(hours);
+	// As on Home, a spell counts in full, though only its start may be in range.
+	const { end } = ahead.at(-1) ?? outlook.now;
+	const spells = findRainSpells(outlook.hours).filter(
+		({ start }) => start < end,
+	);
+	const until = Math.max(end, spells.at(-1)?.end ?? end);
+	const rain = judgeRain(outlook.hours.filter(({ start }) => start < until));
 	const { type, need, peakChance, totalMm } = rain;
 	const amount =
 		type === "rain" &&
 		totalMm >= UMBRELLA_TOTAL_MM &&
-		`${format.rain(totalMm)} over the next ${ALERT_HOURS} hours`;
+		`${format.rain(totalMm)} expected`;
 	if (outlook.isFalling) {
 		const falling = outlook.now.precipType ?? type;
 		return {
@@ -85,7 +91,6 @@ function describeRainComing(briefing: Briefing, hours: Hour[]): Wording {
 			sentence: joinSentences(`${FALLING_NAMES[falling]} now`, amount),
 		};
 	}
-	const spells = findRainSpells(hours);
 	const spell = spells.find((each) => each.need === need) ?? spells[0];
 	// Traces can add up to a millimetre without any one hour being wet.
 	const when = spell ? describeStart(briefing, spell.hours[0]) : "on and off";

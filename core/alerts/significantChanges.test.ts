@@ -57,7 +57,7 @@ describe("rain", () => {
 	test("fires at 1 mm when the baseline had neither 50% nor 1 mm", () => {
 		expect(alertFor({}, rain(45, 0.4))).toBeNull();
 		expect(alertFor({}, rain(45, 0.5))).toBe(
-			"Bristol: rain on the way | Rain from 11:00. 1 mm over the next 6 hours.",
+			"Bristol: rain on the way | Rain from 11:00. 1 mm expected.",
 		);
 		expect(alertFor(rain(45, 0.5), rain(45, 4))).toBeNull();
 		expect(alertFor(rain(45, 0.5), {}, rain(45, 4))).not.toBeNull();
@@ -162,6 +162,6 @@ test("several changes make one push, in the reader's units", () => {
 	const stormy = atNoon({ windGust: 80, precipProb: 90, precipMm: 8, temp: 5 });
 	const prefs = { tempUnit: "fahrenheit", windUnit: "mph", rainUnit: "in" };
 	expect(alertFor({}, { ...stormy, prefs })).toBe(
-		"Bristol: strong gusts, rain on the way | Gusts of up to 50 mph from 12:00. Rain from 12:00. 0.31 in over the next 6 hours. Down to 41° by 12:00.",
+		"Bristol: strong gusts, rain on the way | Gusts of up to 50 mph from 12:00. Rain from 12:00. 0.31 in expected. Down to 41° by 12:00.",
 	);
 });

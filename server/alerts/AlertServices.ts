@@ -1,11 +1,10 @@
 import type { AirReport } from "@coatcheck/core/air/report";
 import type { InstallBody } from "@coatcheck/core/api/installs";
-import type { WeatherQuery } from "@coatcheck/core/api/lookups";
 import type { Position } from "@coatcheck/core/places/position";
-import type { Snapshot } from "@coatcheck/core/weather/snapshot";
 import type { Database } from "../db/database";
 import type { Logger } from "../logger";
 import type { PushSender } from "../push/PushSender";
+import type { GetSnapshot } from "../weather/WeatherProvider";
 
 type Platform = InstallBody["platform"];
 
@@ -14,7 +13,7 @@ export interface AlertServices {
 	db: Database;
 	logger: Logger;
 	senders: Partial<Record<Platform, PushSender | null>>;
-	getSnapshot(query: WeatherQuery): Promise<Snapshot>;
+	getSnapshot: GetSnapshot;
 	findAir(position: Position, now: number): Promise<AirReport>;
 	now(): number;
 }

@@ -13,7 +13,7 @@ export type GetBulletin = (place: WatchedPlace) => Promise<Bulletin | null>;
 /** For one batch: all places at a position share one lookup and one bulletin. */
 export function shareBulletins(
 	{ getSnapshot, findAir, logger, now }: AlertServices,
-	deadline: number,
+	lookUpUntil: number,
 ): GetBulletin {
 	const limit = pLimit(LOOKUPS_AT_ONCE);
 	const bulletins = new Map<string, Promise<Bulletin | null>>();
@@ -26,7 +26,7 @@ export function shareBulletins(
 	}
 
 	async function lookUp(place: WatchedPlace): Promise<Bulletin | null> {
-		if (now() > deadline) return null;
+		if (now() > lookUpUntil) return null;
 		const query = toWeatherQuery(place);
 		const [snapshot, air] = await Promise.all([
 			getSnapshot(query),

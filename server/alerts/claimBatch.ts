@@ -6,13 +6,14 @@ import { places } from "../installs/schema";
 export const BATCH_SIZE = 500;
 
 /** How long a killed worker's places wait for another. */
-export const CLAIM_MS = 2 * MINUTE_MS;
+const CLAIM_MS = 2 * MINUTE_MS;
 
 export interface Batch {
 	keys: { installId: string; id: string }[];
 	heldUntil: number;
-	/** No call starts after this, so the batch ends while its claim holds. */
-	deadline: number;
+	/** No call starts after these, so the batch ends while its claim holds. */
+	lookUpUntil: number;
+	sendUntil: number;
 	hasMore: boolean;
 }
 
@@ -54,6 +55,12 @@ export function claimBatch(db: Database, now: number): Promise<Batch | null> {
 					${sql.param(keys.map((key) => key.id))}::text[]
 				))`,
 			);
-		return { keys, heldUntil, deadline: now + CLAIM_MS / 2, hasMore };
+		return {
+			keys,
+			heldUntil,
+			lookUpUntil: now + CLAIM_MS / 3,
+			sendUntil: now + (2 * CLAIM_MS) / 3,
+			hasMore,
+		};
 	});
 }

@@ -8,7 +8,7 @@ const REST_MS = MINUTE_MS;
 
 export type Courier = (
 	push: Push,
-	terms: { attempt: number; deadline: number },
+	terms: { attempt: number; sendUntil: number },
 ) => Promise<PushOutcome>;
 
 /**
@@ -20,9 +20,9 @@ export function createCourier(sender: PushSender, now: () => number): Courier {
 	let retriesInARow = 0;
 	let rest: { until: number; outcome: PushOutcome } | undefined;
 
-	const send: Courier = async (push, { attempt, deadline }) => {
+	const send: Courier = async (push, { attempt, sendUntil }) => {
 		if (rest && now() < rest.until) return rest.outcome;
-		if (now() > deadline)
+		if (now() > sendUntil)
 			return { kind: "retry", reason: "Out of time", waitMs: 0 };
 		const outcome = await sender.send(push, attempt);
 		retriesInARow = outcome.kind === "retry" ? retriesInARow + 1 : 0;

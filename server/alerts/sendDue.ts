@@ -41,14 +41,14 @@ export async function sendDue(
 
 async function serveBatch(
 	services: AlertServices,
-	{ keys, deadline }: Batch,
+	{ keys, lookUpUntil, sendUntil }: Batch,
 	couriers: Map<string, Courier>,
 ): Promise<Served[]> {
 	const installs = await loadInstalls(
 		services.db,
 		keys.map(({ installId }) => installId),
 	);
-	const getBulletin = shareBulletins(services, deadline);
+	const getBulletin = shareBulletins(services, lookUpUntil);
 	const now = services.now();
 	const served = await Promise.all(
 		keys.map(({ installId, id }) => {
@@ -56,7 +56,7 @@ async function serveBatch(
 			const place = install?.places.find((each) => each.id === id);
 			if (!install || !place) return undefined;
 			const courier = couriers.get(install.platform);
-			const turn = { install, place, courier, getBulletin, now, deadline };
+			const turn = { install, place, courier, getBulletin, now, sendUntil };
 			// Left unsettled, it comes round again when the claim runs out.
 			return servePlace(turn).catch((err: unknown) => {
 				services.logger.error({ err }, "A place could not be served");

@@ -24,7 +24,7 @@ export interface Turn {
 	courier: Courier | undefined;
 	getBulletin: GetBulletin;
 	now: number;
-	deadline: number;
+	sendUntil: number;
 }
 
 export interface Served {
@@ -37,7 +37,7 @@ export interface Served {
 
 /** Deals with whatever is due for one claimed place. It writes nothing. */
 export async function servePlace(turn: Turn): Promise<Served> {
-	const { install, courier, now, deadline } = turn;
+	const { install, courier, now, sendUntil } = turn;
 	if (isAwaitingRenewal(install, now))
 		return putOff(turn, turn.place, FIRST_PAUSE_MS);
 
@@ -58,7 +58,7 @@ export async function servePlace(turn: Turn): Promise<Served> {
 	const address = { token: install.pushToken, placeId: place.id };
 	const outcome = await courier(
 		{ ...address, title, body, collapseId, expiresAt, isSilent },
-		{ attempt, deadline },
+		{ attempt, sendUntil },
 	);
 	if (outcome.kind === "retry")
 		return { ...putOff(turn, place, outcome.waitMs), outcome };
