@@ -95,3 +95,14 @@ test("snow is called snow and has no millimetres", () => {
 test("with no hours it claims only the present", () => {
 	expect(ask({ hourCount: 0 })).toEqual(["none", "Dry for now"]);
 });
+
+test.each([
+	["70% chance of rain, 16:00–20:00", between(16, 20, RAIN)],
+	["70% chance of rain from 16:00", between(16, 30, RAIN)],
+	[
+		"40% chance of rain before dark, from 17:00",
+		{ 17: { precipProb: 40 }, 18: RAIN },
+	],
+])("rain that outlasts the daylight: %s", (reason, hours) => {
+	expect(ask({ hours })[1]).toBe(reason);
+});

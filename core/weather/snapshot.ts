@@ -90,10 +90,6 @@ export const snapshotSchema = z.object({
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
 /** A snapshot from the future means that the clock jumped: it ages too. */
-export function getSnapshotAge(snapshot: Snapshot, now: number): number {
-	return Math.abs(now - Date.parse(snapshot.fetchedAt));
-}
-
-export function isUsable(snapshot: Snapshot, now: number): boolean {
-	return getSnapshotAge(snapshot, now) < SNAPSHOT_USABLE_MS;
+export function isUsable({ fetchedAt }: Snapshot, now: number): boolean {
+	return Math.abs(now - Date.parse(fetchedAt)) < SNAPSHOT_USABLE_MS;
 }

@@ -1,4 +1,5 @@
 import { LIKELY_RAIN_PERCENT, type UmbrellaNeed } from "../guidance/rainSpells";
+import type { UmbrellaAdvice } from "../guidance/umbrella";
 import { readWallClock } from "../time/wallClock";
 import { coversLookAhead } from "../weather/outlook";
 import { getNearEnd } from "../weather/runs";
@@ -52,20 +53,36 @@ function explainForecast(briefing: Briefing): string {
 	if (!first || !last) return `${cause} ${limit}`;
 
 	const startsNow = first.start === outlook.now.start;
-	if (last.end > span.end) {
-		// The figure covers only the span, while Changes ahead gives the spell's.
-		return startsNow
-			? `${cause} ${limit}, more later`
-			: `${cause} ${limit}, from ${format.time(first.start)}`;
+	const from = `from ${format.time(first.start)}`;
+	if (isOnlyPart(guidance.umbrella)) {
+		return `${cause} ${limit}, ${startsNow ? "more later" : from}`;
+	}
+	if (last.end > span.end && getNearEnd(outlook, last) === null) {
+		return `${cause} ${startsNow ? "from now on" : from}`;
 	}
 	const when = describePeriod(briefing, first.start, last.end);
 	if (spells.length > 1) return `${cause}, on and off ${when}`;
 	return startsNow ? `${cause} ${when}` : `${cause}, ${when}`;
 }
 
+function isDecidedByChance({ need, peakChance }: UmbrellaAdvice): boolean {
+	return need === "maybe" || peakChance >= LIKELY_RAIN_PERCENT;
+}
+
+/** Changes ahead gives a whole spell's figure, which may exceed the span's. */
+function isOnlyPart(umbrella: UmbrellaAdvice): boolean {
+	return umbrella.spells.some(
+		(spell) =>
+			spell.end > umbrella.span.end &&
+			(!isDecidedByChance(umbrella) ||
+				spell.peakChance > umbrella.peakChance ||
+				(spell.need === "yes" && umbrella.need !== "yes")),
+	);
+}
+
 function nameDecidingValue({ guidance, format }: Briefing): string {
-	const { need, peakChance, totalMm, type } = guidance.umbrella;
-	if (need === "maybe" || peakChance >= LIKELY_RAIN_PERCENT) {
+	const { peakChance, totalMm, type } = guidance.umbrella;
+	if (isDecidedByChance(guidance.umbrella)) {
 		return `${format.percent(peakChance)} chance of ${type}`;
 	}
 	// Millimetres of melted snow would be read as its depth.
