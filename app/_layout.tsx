@@ -1,4 +1,5 @@
 import { Page } from "@/components/frame/Page";
+import { useArrowKeys } from "@/components/keyboard/useKeys";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useTheme } from "@/components/ui/theme";
 import { Onboarding } from "@/components/onboarding/Onboarding";
@@ -13,6 +14,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 
 export default function RootLayout(): ReactNode {
 	const { colors, isDark } = useTheme();
+	useArrowKeys();
 	useFollowing();
 	useEntitlementChecks();
 	usePushChannel();

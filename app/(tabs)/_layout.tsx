@@ -1,12 +1,14 @@
 import { TabBar } from "@/components/frame/TabBar";
 import { useTheme } from "@/components/ui/theme";
-import { useIsFocused } from "expo-router";
+import { useBackKey } from "@/components/keyboard/useKeys";
+import { router, useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 export default function TabsLayout(): ReactNode {
 	const { colors, isWide } = useTheme();
+	useBackKey(goHome);
 	return (
 		<Tabs
 			screenOptions={{
@@ -24,6 +26,10 @@ export default function TabsLayout(): ReactNode {
 			)}
 		/>
 	);
+}
+
+function goHome(): void {
+	router.navigate("/");
 }
 
 /** A browser only stacks the other tabs behind, where a keyboard still finds them. */

@@ -1,3 +1,4 @@
+import { useBackKey } from "@/components/keyboard/useKeys";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconButton, type IconButtonProps } from "@/components/ui/IconButton";
 import { Label } from "@/components/ui/Label";
@@ -55,7 +56,7 @@ export function PageHeader({
 	return (
 		<View style={styles.header}>
 			<View style={styles.side}>
-				{exit && <IconButton {...EXITS[exit]} onPress={onExit} />}
+				{exit && <ExitButton {...EXITS[exit]} onPress={onExit} />}
 			</View>
 			<View style={styles.middle}>
 				{titleAction ? (
@@ -69,6 +70,11 @@ export function PageHeader({
 			<View style={styles.side}>{action && <IconButton {...action} />}</View>
 		</View>
 	);
+}
+
+function ExitButton(props: IconButtonProps): ReactNode {
+	useBackKey(props.onPress);
+	return <IconButton {...props} />;
 }
 
 const styles = StyleSheet.create({

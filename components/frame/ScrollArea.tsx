@@ -32,7 +32,9 @@ export function ScrollArea({
 				keyboardShouldPersistTaps="handled"
 				automaticallyAdjustKeyboardInsets
 				scrollEventThrottle={16}
-				tabIndex={isScrollable ? 0 : undefined}
+				// On the web, arrow keys find the area by this id and may focus it.
+				testID="scroll-area"
+				tabIndex={isScrollable ? 0 : -1}
 				{...props}
 				showsVerticalScrollIndicator={false}
 				onScroll={(event) => {

@@ -20,6 +20,6 @@ export function Grid({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap" },
-	third: { width: "33.33%" },
-	half: { width: "50%" },
+	third: { width: "33.33%", paddingRight: 6 },
+	half: { width: "50%", paddingRight: 6 },
 });
