@@ -37,15 +37,18 @@ export function listAddresses({ address }: Feed, now: number): string[] {
 export function createFeedPoller(
 	feed: Feed,
 	{ db, logger, now }: FeedServices,
-): () => Promise<void> {
+): (signal: AbortSignal) => Promise<void> {
 	let etags = new Map<string, string | undefined>();
 
-	async function pollAddress(address: string): Promise<{ isMissing: boolean }> {
+	async function pollAddress(
+		address: string,
+		signal: AbortSignal,
+	): Promise<{ isMissing: boolean }> {
 		try {
 			const { stored, unchanged, skipped, etag } = await importFile(
 				db,
 				address,
-				{ now, encoding: feed.encoding, etag: etags.get(address) },
+				{ now, signal, encoding: feed.encoding, etag: etags.get(address) },
 			);
 			etags.set(address, etag);
 			const reasons = skipped.map(({ reason, count }) => [reason, count]);
@@ -56,17 +59,20 @@ export function createFeedPoller(
 		} catch (err) {
 			const status = err instanceof StatusError ? err.status : 0;
 			if (NOT_PUBLISHED.includes(status)) return { isMissing: true };
-			if (status !== NOT_MODIFIED)
+			if (status !== NOT_MODIFIED && !signal.aborted)
 				logger.warn({ err }, "Could not import an air feed's file");
 		}
 		return { isMissing: false };
 	}
 
-	return async () => {
+	return async (signal) => {
 		const addresses = listAddresses(feed, now());
 		etags = new Map(addresses.map((address) => [address, etags.get(address)]));
 		const outcomes = [];
-		for (const address of addresses) outcomes.push(await pollAddress(address));
+		for (const address of addresses) {
+			if (signal.aborted) return;
+			outcomes.push(await pollAddress(address, signal));
+		}
 		if (outcomes.every(({ isMissing }) => isMissing))
 			logger.warn("An air feed has no recent file, or refuses access");
 	};

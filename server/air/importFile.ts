@@ -5,7 +5,7 @@ import type { SkippedRows } from "./files/skips";
 import { openStationFile } from "./files/stationFile";
 import { storeRows } from "./storeRows";
 
-export interface ImportOptions extends Omit<DownloadOptions, "signal"> {
+export interface ImportOptions extends Partial<DownloadOptions> {
 	now: () => number;
 	encoding?: string;
 	onProgress?: (rowCount: number) => void;
@@ -37,6 +37,7 @@ export async function importFile(
 ): Promise<ImportReport> {
 	const reading = new AbortController();
 	const { signal } = reading;
+	options.signal?.addEventListener("abort", () => reading.abort(), { signal });
 	try {
 		const { bytes, etag } = isAddress(location)
 			? await download(location, { ...options, signal })

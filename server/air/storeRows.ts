@@ -19,20 +19,25 @@ const dropOldForecasts = sql`
 		and (station.lat, station.lon, station.name) = (staged.lat, staged.lon, staged.name)
 		and (known.time, known.pm25) = (staged.time, staged.pm25)`;
 
-// A forecast added to a publisher's station leaves that publisher's credit.
+// The credit follows a station's newest measurement, which is the one that people see.
 const mergeStations = sql`
-	with named as (
-		select lat, lon, name, max(credit) as any_credit,
-			max(credit) filter (where not is_forecast) as measured_credit
-		from staged group by lat, lon, name
+	with newest as (
+		select distinct on (lat, lon, name)
+			lat, lon, name, credit, is_forecast, max(time) as time
+		from staged group by lat, lon, name, credit, is_forecast
+		order by lat, lon, name, is_forecast, max(time) desc, credit
 	), credited as (
-		update air_stations known set credit = measured_credit from named
-		where (known.lat, known.lon, known.name) = (named.lat, named.lon, named.name)
-			and credit <> measured_credit
+		update air_stations known set credit = newest.credit from newest
+		where (known.lat, known.lon, known.name) = (newest.lat, newest.lon, newest.name)
+			and known.credit <> newest.credit and not newest.is_forecast
+			and not exists (
+				select from air_readings
+				where station_id = known.id and time > newest.time and not is_forecast
+			)
 	)
 	insert into air_stations (lat, lon, name, credit)
-	select lat, lon, name, coalesce(measured_credit, any_credit)
-	from named left join air_stations using (lat, lon, name)
+	select lat, lon, name, newest.credit
+	from newest left join air_stations using (lat, lon, name)
 	where id is null order by lat, lon, name`;
 
 const keepLastOfDuplicates = sql`

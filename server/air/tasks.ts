@@ -1,18 +1,13 @@
 import { DAY_MS } from "@coatcheck/core/time/durations";
+import type { RecurringJob } from "../jobs/RecurringJob";
 import { createFeedPoller, type FeedServices } from "./feeds";
 import { pruneAir } from "./prune";
 import type { AirSettings } from "./settings";
 
-// One attempt each: the next run is the retry.
-export const AIR_CRONTAB = [
-	"*/10 * * * * poll_air_feeds ?max=1&jobKey=poll_air_feeds",
-	"25 * * * * prune_air ?max=1&jobKey=prune_air",
-].join("\n");
-
-export function createAirTasks(
-	{ AIR_FEEDS, AIR_KEEP_DAYS }: AirSettings,
+export function createAirJobs(
 	{ db, logger, now }: FeedServices,
-): Record<"poll_air_feeds" | "prune_air", () => Promise<void>> {
+	{ AIR_FEEDS, AIR_KEEP_DAYS }: AirSettings,
+): Record<"pollAirFeeds" | "pruneAir", RecurringJob> {
 	// Logs name a feed by its place in the list, because its address may hold a key.
 	const pollers = AIR_FEEDS.map((feed, index) =>
 		createFeedPoller(feed, {
@@ -22,9 +17,15 @@ export function createAirTasks(
 		}),
 	);
 	return {
-		async poll_air_feeds() {
-			for (const poll of pollers) await poll();
+		pollAirFeeds: {
+			cron: "*/10 * * * *",
+			async run({ signal }) {
+				for (const poll of pollers) await poll(signal);
+			},
 		},
-		prune_air: () => pruneAir(db, now() - AIR_KEEP_DAYS * DAY_MS),
+		pruneAir: {
+			cron: "25 * * * *",
+			run: () => pruneAir(db, now() - AIR_KEEP_DAYS * DAY_MS),
+		},
 	};
 }

@@ -59,9 +59,7 @@ function findColumns(keywords: string[], spellings: string): number[] {
 	);
 }
 
-function compareWithFormats(
-	row: Row,
-): {
+function compareWithFormats(row: Row): {
 	row: Row;
 	format: StationFormat;
 	foundCount: number;
