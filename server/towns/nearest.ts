@@ -10,7 +10,7 @@ import type { Database } from "../db/database";
 import { towns, type TownRow } from "./schema";
 import { toTown } from "./toTown";
 
-const NEARBY_KM = 30;
+export const NEARBY_KM = 30;
 const KM_PER_DEGREE = EARTH_RADIUS_KM * toRadians(1);
 const MAX_CANDIDATES = 40;
 /** Suburbs are thinner than a city's core, so they reach this many radii out. */
@@ -18,6 +18,8 @@ const SUBURB_RADII = 2;
 /** Towns closer in radius than this are neighbours, not a whole and its part. */
 const MIN_CITY_RATIO = 1.5;
 const SAME_ZONE_KM = 10;
+/** How far rounding may have moved a position from a town's very centre. */
+const ROUNDING_KM = 0.5;
 
 type Candidate = TownRow & { distanceKm: number };
 
@@ -91,7 +93,7 @@ function chooseTown(candidates: Candidate[]): Candidate | undefined {
 /** From -1 at a town's centre to 0 at its edge, then the kilometres beyond. */
 function measureRemoteness({ distanceKm, radiusKm }: Candidate): number {
 	return distanceKm < radiusKm
-		? distanceKm / radiusKm - 1
+		? Math.max(0, distanceKm - ROUNDING_KM) / radiusKm - 1
 		: distanceKm - radiusKm;
 }
 
