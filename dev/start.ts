@@ -1,7 +1,12 @@
 import { timeZoneSchema } from "@coatcheck/core/time/wallClock";
+import {
+	baseSettingsSchema,
+	loadEnvFile,
+	readSettings,
+} from "@coatcheck/server/settings";
+import { weatherSettingsSchema } from "@coatcheck/server/weather/settings";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { existsSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { z } from "zod/v3";
 import { startDevBackend } from "./backend/startDevBackend";
@@ -11,8 +16,11 @@ import { readRecording } from "./weather/recording";
 
 const EXPO_PORT = "8081";
 
+const settingsSchema = baseSettingsSchema.partial().and(weatherSettingsSchema);
+
 async function main(): Promise<void> {
-	if (existsSync(".env")) process.loadEnvFile(".env");
+	loadEnvFile();
+	const settings = readSettings(settingsSchema);
 	const { values } = parseArgs({
 		options: { recording: { type: "string" }, zone: { type: "string" } },
 	});
@@ -24,11 +32,22 @@ async function main(): Promise<void> {
 					z.object({ zone: timeZoneSchema }).parse(values).zone,
 				);
 
+	const hasDatabase = settings.DATABASE_URL !== undefined;
+	const hasRealWeather = settings.weatherKit !== null;
+	console.log(
+		hasDatabase
+			? "Backend: the real server (its first start loads the towns)"
+			: "Backend: in memory",
+	);
+	console.log(`Weather: ${hasRealWeather ? "Apple WeatherKit" : "samples"}`);
+
 	// On every interface, like Expo itself, so that a phone can reach it.
 	const backend = await startDevBackend({
 		port: DEV_API_PORT,
 		host: "0.0.0.0",
 		recording,
+		databaseUrl: settings.DATABASE_URL,
+		weatherSettings: settings,
 	});
 	console.log(`\nCoatcheck: open http://localhost:${EXPO_PORT}\n`);
 
@@ -48,6 +67,8 @@ async function main(): Promise<void> {
 				...process.env,
 				EXPO_OFFLINE: "1",
 				EXPO_NO_TELEMETRY: "1",
+				EXPO_PUBLIC_HAS_SCHEDULER: String(hasDatabase),
+				EXPO_PUBLIC_REAL_WEATHER: String(hasRealWeather),
 				EXPO_PUBLIC_RECORDING:
 					recording &&
 					JSON.stringify({

@@ -7,9 +7,7 @@ import {
 	measureDistanceKm,
 	type Position,
 } from "@coatcheck/core/places/position";
-import findTimeZone from "@photostructure/tz-lookup";
-
-const NEARBY_KM = 30;
+import { describeWilderness, NEARBY_KM } from "@coatcheck/server/towns/nearest";
 
 type Row = [
 	name: string,
@@ -86,14 +84,5 @@ export function findNearestCity(position: Position): NearestTown {
 	const [nearest] = CITIES.filter((city) => distanceTo(city) <= NEARBY_KM).sort(
 		(a, b) => distanceTo(a) - distanceTo(b),
 	);
-	return (
-		nearest ?? {
-			...position,
-			name: null,
-			region: null,
-			country: "",
-			countryName: "",
-			timeZone: findTimeZone(position.lat, position.lon),
-		}
-	);
+	return nearest ?? describeWilderness(position);
 }

@@ -24,7 +24,8 @@ import {
 	readOwnInstallId,
 	requireInstallId,
 } from "@coatcheck/server/http/installId";
-import { json, Router, type Request } from "express";
+import { readJsonBody } from "@coatcheck/server/http/jsonBody";
+import { Router, type Request } from "express";
 import { findNearestCity, searchCities } from "./cities";
 import { inventAir } from "./sampleAir";
 import { readAppClock } from "./scenarioRoutes";
@@ -51,7 +52,7 @@ export function createFakeBackend(fetchSnapshot: FetchSnapshot): Router {
 
 	return Router()
 		.get("/health", (_request, response) => response.json({ status: "ok" }))
-		.use(requireInstallId, json({ limit: "16kb" }))
+		.use(requireInstallId, readJsonBody)
 		.post("/installs", (request, response) => {
 			const body = parseInput(installBodySchema, request.body);
 			const id = readOwnInstallId(request, body.installId);

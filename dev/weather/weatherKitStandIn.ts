@@ -1,26 +1,45 @@
 import { weatherQuerySchema } from "@coatcheck/core/api/lookups";
-import { instantSchema } from "@coatcheck/core/time/instant";
-import express, { type Express } from "express";
+import type { WeatherKitAccess } from "@coatcheck/server/weather/weatherKit";
+import express from "express";
+import { generateKeyPairSync } from "node:crypto";
+import { listen } from "../backend/listen";
 import { inventReading } from "./climate";
 import { buildReply } from "./sampleReply";
 
+export interface WeatherKitStandIn {
+	/** What the real client needs to get the weather as of `time`, or else of each call. */
+	getAccess(time?: number): WeatherKitAccess;
+	close(): Promise<void>;
+}
+
 /** Speaks WeatherKit's REST format, with invented weather for any place and time. */
-export function createWeatherKitStandIn(): Express {
-	return express().get(
-		"/api/v1/weather/:language/:lat/:lon",
+export async function startWeatherKitStandIn(): Promise<WeatherKitStandIn> {
+	const app = express().get(
+		"/:time/api/v1/weather/:language/:lat/:lon",
 		({ params, query }, response) => {
 			const place = weatherQuerySchema.parse({
 				...params,
 				timeZone: query.timezone,
 			});
-			const asOf = instantSchema.optional().parse(query.currentAsOf);
 			response.json(
 				buildReply(
 					(time) => inventReading(place, time),
 					place.timeZone,
-					asOf ? Date.parse(asOf) : Date.now(),
+					Number(params.time) || Date.now(),
 				),
 			);
 		},
 	);
+	const { url, close } = await listen(app);
+	const { privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
+	const credentials = {
+		key: String(privateKey.export({ type: "pkcs8", format: "pem" })),
+		keyId: "DEVKEY0000",
+		teamId: "DEVTEAM000",
+		serviceId: "dev.coatcheck",
+	};
+	return {
+		getAccess: (time) => ({ ...credentials, url: `${url}/${time ?? "now"}` }),
+		close,
+	};
 }

@@ -1,5 +1,4 @@
 import { connectDatabase, type Database } from "@coatcheck/server/db/database";
-import { migrateDatabase } from "@coatcheck/server/db/migrate";
 import { createLogger } from "@coatcheck/server/logger";
 import { randomBytes } from "node:crypto";
 import { Client } from "pg";
@@ -39,6 +38,8 @@ export async function createEmptyDatabase(): Promise<TestDatabase> {
 /** A throwaway database with every table and no rows. */
 export async function createTestDatabase(): Promise<TestDatabase> {
 	const database = await createEmptyDatabase();
+	// On demand, so that Playwright, which can't load it, can use the rest.
+	const { migrateDatabase } = await import("@coatcheck/server/db/migrate");
 	await migrateDatabase(database.db);
 	return database;
 }
