@@ -7,13 +7,15 @@ export function wholeNumber(
 	fallback: number,
 	{ min = 1, max = 1e9 }: { min?: number; max?: number } = {},
 ): Parser<number> {
-	const message = `Expected a whole number from ${min} to ${max}`;
-	return z.coerce
-		.number({ errorMap: () => ({ message }) })
-		.int()
-		.min(min)
-		.max(max)
-		.default(fallback);
+	return z
+		.string()
+		.default(String(fallback))
+		.refine(
+			(text) =>
+				/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max,
+			`Expected a whole number from ${min} to ${max}`,
+		)
+		.transform(Number);
 }
 
 /** What every program needs. An entry point adds its features' own with `.and()`. */
