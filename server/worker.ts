@@ -1,0 +1,80 @@
+import { MINUTE_MS } from "@coatcheck/core/time/durations";
+import { prepareAirLookup } from "./air/lookup";
+import { airSettingsSchema } from "./air/settings";
+import { createAirJobs } from "./air/tasks";
+import { createAlertJobs } from "./alerts/jobs";
+import { createStoreCheck } from "./billing/createStoreCheck";
+import { billingSettingsSchema } from "./billing/settings";
+import { connectDatabase } from "./db/database";
+import { migrateDatabase } from "./db/migrate";
+import { startWorker } from "./jobs/startWorker";
+import { createLogger } from "./logger";
+import { createPushSenders } from "./push/createPushSenders";
+import { pushSettingsSchema } from "./push/settings";
+import { reportFailure } from "./reportFailure";
+import { baseSettingsSchema, loadEnvFile, readSettings } from "./settings";
+import { createWeatherProvider } from "./weather/createWeatherProvider";
+import { weatherSettingsSchema } from "./weather/settings";
+
+/** The day's last WeatherKit calls are kept for people who open the app. */
+const BUDGET_SHARE = 0.8;
+
+const settingsSchema = baseSettingsSchema
+	.and(weatherSettingsSchema)
+	.and(pushSettingsSchema)
+	.and(billingSettingsSchema)
+	.and(airSettingsSchema);
+
+async function main(): Promise<void> {
+	loadEnvFile();
+	const settings = readSettings(settingsSchema);
+	const logger = createLogger(settings.LOG_LEVEL);
+	const db = connectDatabase(settings.DATABASE_URL, logger, {
+		// Long enough for an air import. The second frees a vanished worker's locks.
+		query_timeout: 10 * MINUTE_MS,
+		idle_in_transaction_session_timeout: 2 * MINUTE_MS,
+	});
+	await migrateDatabase(db);
+
+	const basics = { db, logger, now: Date.now };
+	const budget = Math.ceil(settings.WEATHERKIT_DAILY_BUDGET * BUDGET_SHARE);
+	const { getSnapshot } = createWeatherProvider(
+		{ ...settings, WEATHERKIT_DAILY_BUDGET: budget },
+		basics,
+	);
+	const senders = createPushSenders(settings);
+	for (const service of ["apns", "fcm", "appStore", "playStore"] as const) {
+		if (!settings[service])
+			logger.warn(
+				{ service },
+				"A service has no credentials, so it is not used",
+			);
+	}
+
+	const stopAsked = new Promise((resolve) =>
+		process.on("SIGTERM", resolve).on("SIGINT", resolve),
+	);
+	const worker = await startWorker(basics, {
+		...createAirJobs(basics, settings),
+		...createAlertJobs({
+			...basics,
+			senders,
+			getSnapshot,
+			findAir: prepareAirLookup(db),
+			storeCheck: createStoreCheck(settings),
+		}),
+	});
+	logger.info("Working");
+	const signal = await Promise.race([stopAsked, worker.ended]);
+	if (!signal) throw new Error("The job queue gave up");
+
+	await worker.stop();
+	await Promise.all(Object.values(senders).map((sender) => sender?.close()));
+	await db.$client.end();
+	logger.info("Stopped");
+}
+
+main().catch((error: unknown) => {
+	reportFailure("The worker could not run", error);
+	process.exit();
+});
