@@ -3,6 +3,7 @@ import {
 	makeWorkerUtils,
 	parseCronItems,
 	run,
+	type RunnerOptions,
 	type Task,
 } from "graphile-worker";
 import type { Database } from "../db/database";
@@ -10,7 +11,13 @@ import { withAdvisoryLock } from "../db/lock";
 import type { Logger } from "../logger";
 import type { RecurringJob } from "./RecurringJob";
 
-export const JOBS_AT_ONCE = 4;
+export const QUEUE_OPTIONS: RunnerOptions = {
+	concurrency: 4,
+	noHandleSignals: true,
+	gracefulShutdownAbortTimeout: 0,
+	// Only in batches is a job's completion retried while the database is away.
+	preset: { worker: { completeJobBatchDelay: 0 } },
+};
 
 export interface Worker {
 	/** Resolves when the worker has ended, asked to or not. */
@@ -54,11 +61,7 @@ export async function startWorker(
 	for (const [name] of jobs) await enqueue(name);
 	const runner = await run({
 		...connection,
-		concurrency: JOBS_AT_ONCE,
-		noHandleSignals: true,
-		gracefulShutdownAbortTimeout: 0,
-		// Only in batches is a job's completion retried while the database is away.
-		preset: { worker: { completeJobBatchDelay: 0 } },
+		...QUEUE_OPTIONS,
 		taskList: Object.fromEntries(
 			jobs.map(([name, job]) => [name, toTask(name, job)]),
 		),

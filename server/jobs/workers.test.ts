@@ -1,8 +1,7 @@
+import { forkAlertWorker } from "@/test/support/alertWorker";
 import { setUpScheduler } from "@/test/support/scheduler";
 import { seedInstalls } from "@/test/support/seedInstalls";
 import { makeWatchedPlace, march } from "@/test/support/subscriber";
-import { fork } from "node:child_process";
-import { once } from "node:events";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { BATCH_SIZE } from "../alerts/claimBatch";
 import { alertLog } from "../alerts/schema";
@@ -30,19 +29,12 @@ const seed = () =>
 		}),
 	});
 
-function forkWorker(time) {
-	const child = fork("test/support/alertWorker.ts", {
-		execArgv: ["--import", "tsx"],
-	});
-	const exited = once(child, "exit");
-	const { url, apns, fcm } = world;
-	child.send({ url, time, apns: apns.options, fcm: fcm.options });
-	async function kill() {
-		child.kill("SIGKILL");
-		await exited;
-	}
-	onTestFinished(kill);
-	return { kill };
+async function forkWorker(time, url = world.url) {
+	const worker = await forkAlertWorker();
+	onTestFinished(worker.kill);
+	const senders = { apns: world.apns.options, fcm: world.fcm.options };
+	worker.start({ url, poolSize: 4, time, ...senders });
+	return worker;
 }
 
 test("rounds that run at once share out whole positions", async () => {
@@ -55,19 +47,21 @@ test("rounds that run at once share out whole positions", async () => {
 
 test("two workers send nothing twice", async () => {
 	await seed();
-	forkWorker(march(2, "03:00"));
-	forkWorker(march(2, "03:00"));
+	const workers = await Promise.all(
+		[1, 2].map(() => forkWorker(march(2, "03:00"))),
+	);
 	await waitUntil(isAllLogged);
 
 	const tokens = listDelivered().map(({ token }) => token);
 	expect(tokens).toHaveLength(COUNT);
 	expect(countDistinct(tokens)).toBe(COUNT);
+	expect(workers.flatMap(({ errors }) => errors)).toEqual([]);
 });
 
 test("a worker killed mid-batch loses nothing, and a repeat has the same collapse id", async () => {
 	await seed();
 	world.apns.answer("token-0", "hang");
-	const doomed = forkWorker(march(2, "03:00"));
+	const doomed = await forkWorker(march(2, "03:00"));
 	await waitUntil(
 		() =>
 			world.apns.requests.some(({ token }) => token === "token-0") &&
@@ -76,7 +70,7 @@ test("a worker killed mid-batch loses nothing, and a repeat has the same collaps
 	await doomed.kill();
 	expect(await isAllLogged()).toBe(false);
 
-	forkWorker(march(2, "03:02"));
+	await forkWorker(march(2, "03:02"));
 	await waitUntil(isAllLogged);
 
 	const pushes = listDelivered();

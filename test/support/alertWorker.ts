@@ -1,27 +1,28 @@
-// A worker process for tests to fork: a fixed clock, fine weather and loopback senders.
-import { NO_AIR_READING } from "@coatcheck/core/air/report";
-import { toInstant } from "@coatcheck/core/time/instant";
-import { createAlertJobs } from "@coatcheck/server/alerts/jobs";
-import { connectDatabase } from "@coatcheck/server/db/database";
-import { startWorker } from "@coatcheck/server/jobs/startWorker";
-import { createLogger } from "@coatcheck/server/logger";
-import { createApnsSender } from "@coatcheck/server/push/apnsSender";
-import { connectToFcm } from "./fcmServer";
-import { makeSnapshot } from "./weather";
+import { fork } from "node:child_process";
+import { once } from "node:events";
 
-process.once("message", async ({ url, time, apns, fcm }) => {
-	const now = () => time;
-	const logger = createLogger("error");
-	const services = {
-		now,
-		logger,
-		db: connectDatabase(url, logger, {
-			max: 4,
-			connectionTimeoutMillis: 60_000,
-		}),
-		senders: { ios: createApnsSender(apns), android: connectToFcm(fcm, now) },
-		getSnapshot: async () => makeSnapshot({ at: toInstant(time) }),
-		findAir: async () => NO_AIR_READING,
+/** A worker in a process of its own. See `alertWorkerProcess` for what `start` takes. */
+export async function forkAlertWorker() {
+	const child = fork("test/support/alertWorkerProcess.ts", {
+		execArgv: ["--import", "tsx"],
+	});
+	const exited = once(child, "exit");
+	await once(child, "message");
+
+	const worker = {
+		sentCount: 0,
+		peakBytes: 0,
+		errors: [],
+		start: (options) => child.send(options),
+		async kill() {
+			child.kill("SIGKILL");
+			await exited;
+		},
 	};
-	await startWorker(services, createAlertJobs(services));
-});
+	child.on("message", ({ line, bytes = 0 }) => {
+		worker.peakBytes = Math.max(worker.peakBytes, bytes);
+		worker.sentCount += line?.pushes?.sent ?? 0;
+		if (line?.level === "error") worker.errors.push(line);
+	});
+	return worker;
+}
