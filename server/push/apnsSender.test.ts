@@ -4,6 +4,7 @@ import { PUSH, retryAfter } from "@/test/support/pushOutcomes";
 import { NETWORK_FAULTS } from "@/test/support/vendorReplies";
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
+import { pipeline } from "node:stream";
 import { expect, onTestFinished, test } from "vitest";
 import { createApnsSender } from "./apnsSender";
 
@@ -157,10 +158,9 @@ test("a connection that stays open but carries nothing is replaced", async () =>
 	const { options } = await start({ timeoutMs: 500 });
 	const sockets = [];
 	const relay = createServer((socket) => {
-		if (sockets.push(socket) === 1) return;
-		const onward = connect(options.host.port, "localhost");
-		sockets.push(onward);
-		socket.pipe(onward).pipe(socket);
+		sockets.push(socket.on("error", () => {}));
+		if (sockets.length === 1) return;
+		pipeline(socket, connect(options.host.port, "localhost"), socket, () => {});
 	});
 	await once(relay.listen(0, "localhost"), "listening");
 	onTestFinished(() => {
