@@ -3,6 +3,7 @@ import { REQUEST_TIMEOUT_MS } from "@coatcheck/core/api/lookups";
 import { PUSH_CHANNEL_IDS } from "@coatcheck/core/api/push";
 import * as Notifications from "expo-notifications";
 import withTimeout from "p-timeout";
+import { Linking } from "react-native";
 
 // Without a handler, a push that arrives while the app is open stays hidden.
 Notifications.setNotificationHandler({
@@ -52,6 +53,7 @@ export const push: PushChannel = {
 		await createChannels();
 		return toPermission(await Notifications.requestPermissionsAsync());
 	},
+	openSettings: () => Linking.openSettings(),
 	async register() {
 		if ((await push.getPermission()) !== "granted") return null;
 		await createChannels();

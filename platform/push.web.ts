@@ -7,6 +7,7 @@ export const push: PushChannel = {
 	isSupported: false,
 	getPermission: async () => "unsupported",
 	requestPermission: async () => "unsupported",
+	openSettings: async () => {},
 	register: async () => null,
 	onTokenChange: neverFires,
 	onReceive: neverFires,

@@ -13,6 +13,7 @@ export interface PushChannel {
 	isSupported: boolean;
 	getPermission(): Promise<PushPermission>;
 	requestPermission(): Promise<PushPermission>;
+	openSettings(): Promise<void>;
 	/** The raw device token. Null without permission; rejects if none can be had now. */
 	register(): Promise<string | null>;
 	onTokenChange(handler: (token: string) => void): () => void;

@@ -6,7 +6,10 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { SCENARIO_LABELS, type Scenario } from "../scenarios";
 import { hasRealWeather, recording } from "./launch";
 import { PlusSwitches } from "./PlusSwitches";
+import { PushBanner } from "./PushBanner";
+import { PushControls } from "./PushControls";
 import { useSwitches } from "./switches";
+import { useSchedulerPushes } from "./useSchedulerPushes";
 import { WorldSwitches } from "./WorldSwitches";
 
 /** The dev panel: a strip under the app, so that it covers none of it. */
@@ -14,9 +17,11 @@ export function DevFrame({ children }: PropsWithChildren): ReactNode {
 	const { colors } = useTheme();
 	const scenario = useSwitches((switches) => switches.scenario);
 	const [isOpen, setIsOpen] = useState(false);
+	useSchedulerPushes();
 	return (
 		<SafeAreaProvider>
 			<View style={styles.app}>{children}</View>
+			<PushBanner />
 			<SafeAreaView
 				role="complementary"
 				edges={["bottom"]}
@@ -36,6 +41,7 @@ export function DevFrame({ children }: PropsWithChildren): ReactNode {
 					<ScrollView contentContainerStyle={styles.switches}>
 						<WorldSwitches />
 						<PlusSwitches />
+						<PushControls />
 					</ScrollView>
 				)}
 			</SafeAreaView>
