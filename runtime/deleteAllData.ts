@@ -5,6 +5,7 @@ import { useInstall } from "@/stores/install";
 import { useLocationChoices, useLocationStatus } from "@/stores/location";
 import { useOutbox } from "@/stores/outbox";
 import { usePlaces } from "@/stores/places";
+import { usePushChoices } from "@/stores/push";
 import { useNotificationPrefs, useSettings } from "@/stores/settings";
 import type { StoreApi } from "zustand";
 
@@ -22,6 +23,7 @@ export async function deleteAllData({ identity }: Services): Promise<void> {
 	reset(usePlaces);
 	reset(useSettings);
 	reset(useNotificationPrefs);
+	reset(usePushChoices);
 	reset(useLocationChoices);
 	reset(useLocationStatus);
 	queryClient.clear();

@@ -1,5 +1,6 @@
 import { Page } from "@/components/frame/Page";
 import { LocationRow } from "@/components/location/LocationRow";
+import { NotificationsRow } from "@/components/notifications/NotificationsRow";
 import { PlanRow } from "@/components/plus/PlanRow";
 import { DisplayRows } from "@/components/settings/DisplayRows";
 import { Label } from "@/components/ui/Label";
@@ -12,10 +13,15 @@ export default function SettingsScreen(): ReactNode {
 	return (
 		<Page title="Settings">
 			<PlanRow />
+			<NotificationsRow />
 			<LocationRow />
 			<DisplayRows />
 			<ValueRow label="Data sources" onPress={() => router.push("/sources")} />
 			<ValueRow label="Privacy" onPress={() => router.push("/privacy")} />
+			<ValueRow
+				label="Delete all data"
+				onPress={() => router.push("/settings/delete")}
+			/>
 			<Label size="caption" tone="grey">
 				Coatcheck {Constants.expoConfig?.version}
 			</Label>
