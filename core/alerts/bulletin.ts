@@ -1,8 +1,10 @@
-import type { DisplayPrefs } from "../prefs/display";
+import { createFormatter } from "../format/formatter";
 import { formatWallClock } from "../format/time";
+import { advise, type Guidance } from "../guidance/guidance";
+import type { DisplayPrefs, OutfitShift } from "../prefs/display";
 import { readWallClock } from "../time/wallClock";
 import type { Outlook } from "../weather/outlook";
-import { createBriefing, type Briefing } from "../wording/briefing";
+import type { Briefing } from "../wording/briefing";
 import { takeBaseline, type Baseline } from "./baseline";
 import type { SummaryType } from "./pushTypes";
 import { summarize, type Summary } from "./summary";
@@ -19,17 +21,21 @@ export interface Bulletin {
 
 export function createBulletin(outlook: Outlook): Bulletin {
 	const summaries: Partial<Record<SummaryType, Summary>> = {};
-	const briefings: Record<string, Briefing> = {};
+	const advice: Partial<Record<OutfitShift, Guidance>> = {};
 	const wallClock = readWallClock(outlook.time, outlook.timeZone);
 	return {
 		outlook,
 		timeOfDay: formatWallClock(wallClock, "24h"),
 		baseline: takeBaseline(outlook),
 		getSummary: (type) => (summaries[type] ??= summarize(outlook, type)),
-		getBriefing({ tempUnit, windUnit, rainUnit, clock, outfitShift }) {
-			const prefs = { tempUnit, windUnit, rainUnit, clock, outfitShift };
-			const key = Object.values(prefs).join();
-			return (briefings[key] ??= createBriefing(outlook, prefs));
-		},
+		getBriefing: (prefs) => ({
+			outlook,
+			prefs,
+			guidance: (advice[prefs.outfitShift] ??= advise(
+				outlook,
+				prefs.outfitShift,
+			)),
+			format: createFormatter(prefs, outlook.timeZone),
+		}),
 	};
 }

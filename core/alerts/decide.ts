@@ -118,11 +118,12 @@ function rebase(
 function toAlert(
 	{ place, bulletin }: Case,
 	type: PushType,
-	text: PushText,
+	{ title, body }: PushText,
 	digest: string,
 ): Alert {
 	return {
-		...text,
+		title,
+		body,
 		type,
 		digest,
 		collapseId: `${type === "change" ? "change" : "summary"}:${place.id}`,

@@ -1,12 +1,5 @@
-import { POOR_AIR } from "../air/levels";
-import { reaches, STRONG_GUST_KMH, VERY_HIGH_UV } from "../weather/measures";
+import { THRESHOLDS } from "../guidance/changes";
 import type { Hour } from "../weather/outlook";
-
-const THRESHOLDS = {
-	poorAir: (hour: Hour) => reaches(hour.aqi, POOR_AIR),
-	strongGusts: (hour: Hour) => reaches(hour.windGust, STRONG_GUST_KMH),
-	veryHighUv: (hour: Hour) => reaches(hour.uvIndex, VERY_HIGH_UV),
-};
 
 const HAZARD_KINDS = ["poorAir", "strongGusts", "veryHighUv"] as const;
 export type HazardKind = (typeof HAZARD_KINDS)[number];
