@@ -65,9 +65,7 @@ async function main(): Promise<void> {
 		}),
 	});
 	logger.info("Working");
-	const signal = await Promise.race([stopAsked, worker.ended]);
-	if (!signal) throw new Error("The job queue gave up");
-
+	await stopAsked;
 	await worker.stop();
 	await Promise.all(Object.values(senders).map((sender) => sender?.close()));
 	await db.$client.end();

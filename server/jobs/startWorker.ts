@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@coatcheck/core/time/durations";
 import {
 	Logger as QueueLogger,
 	makeWorkerUtils,
@@ -6,22 +7,24 @@ import {
 	type RunnerOptions,
 	type Task,
 } from "graphile-worker";
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Database } from "../db/database";
 import { withAdvisoryLock } from "../db/lock";
 import type { Logger } from "../logger";
 import type { RecurringJob } from "./RecurringJob";
 
+const RESTART_PAUSE_MS = 3 * SECOND_MS;
+
 export const QUEUE_OPTIONS: RunnerOptions = {
 	concurrency: 4,
 	noHandleSignals: true,
 	gracefulShutdownAbortTimeout: 0,
-	// Only in batches is a job's completion retried while the database is away.
+	// Unbatched, a job that can't be marked as done is an unhandled rejection.
 	preset: { worker: { completeJobBatchDelay: 0 } },
 };
 
 export interface Worker {
-	/** Resolves when the worker has ended, asked to or not. */
-	ended: Promise<void>;
 	/** Waits for the jobs in hand. */
 	stop(): Promise<void>;
 }
@@ -58,25 +61,45 @@ export async function startWorker(
 				);
 		};
 
-	for (const [name] of jobs) await enqueue(name);
-	const runner = await run({
-		...connection,
-		...QUEUE_OPTIONS,
-		taskList: Object.fromEntries(
-			jobs.map(([name, job]) => [name, toTask(name, job)]),
-		),
-		parsedCronItems: parseCronItems(
-			jobs.map(([name, { cron }]) => ({
-				task: name,
-				match: cron,
-				options: toSpec(name),
-			})),
-		),
-	});
+	const stopping = new AbortController();
+	const { signal } = stopping;
+	const stopAsked = once(signal, "abort");
+
+	async function runQueue(): Promise<void> {
+		for (const [name] of jobs) await enqueue(name);
+		const runner = await run({
+			...connection,
+			...QUEUE_OPTIONS,
+			taskList: Object.fromEntries(
+				jobs.map(([name, job]) => [name, toTask(name, job)]),
+			),
+			parsedCronItems: parseCronItems(
+				jobs.map(([name, { cron }]) => ({
+					task: name,
+					match: cron,
+					options: toSpec(name),
+				})),
+			),
+		});
+		const isStopAsked = await Promise.race([runner.promise, stopAsked]);
+		if (isStopAsked) await runner.stop();
+	}
+
+	async function keepRunning(): Promise<void> {
+		// The queue gives up when the database is away as a job ends.
+		while (!signal.aborted) {
+			await runQueue().catch((err: unknown) =>
+				logger.error({ err }, "The job queue failed"),
+			);
+			await sleep(RESTART_PAUSE_MS, null, { signal }).catch(() => {});
+		}
+	}
+
+	const running = keepRunning();
 	return {
-		ended: runner.promise,
 		async stop() {
-			await runner.stop();
+			stopping.abort();
+			await running;
 			await queue.release();
 		},
 	};

@@ -8,7 +8,6 @@ import { answerErrors } from "@coatcheck/server/http/errors";
 import { loadInstalls } from "@coatcheck/server/installs/loadInstalls";
 import { recheckPurchases } from "@coatcheck/server/installs/purchases";
 import { installRoutes } from "@coatcheck/server/installs/routes";
-import { createLogger } from "@coatcheck/server/logger";
 import express from "express";
 import { randomUUID } from "node:crypto";
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from "vitest";
@@ -16,6 +15,7 @@ import { listen } from "../../dev/backend/listen";
 import { startApns } from "./apnsServer";
 import { createTestDatabase } from "./database";
 import { startFcm } from "./fcmServer";
+import { recordLogs } from "./logs";
 import { makePlace } from "./places";
 import { startPlay } from "./playServer";
 import { makePrefs, march } from "./subscriber";
@@ -53,12 +53,12 @@ export function setUpScheduler() {
 			startFcm({ now }),
 			startPlay({ now }),
 		]);
-		const logLines = [];
+		const { logger, lines: logLines } = recordLogs();
 		const weatherCalls = [];
 		const services = {
 			now,
 			db: world.db,
-			logger: createLogger("debug", { write: (line) => logLines.push(line) }),
+			logger,
 			senders: { ios: apns.sender, android: fcm.sender },
 			storeCheck: combineStores({ apple: null, google: play.client }),
 			findAir: async () => world.air(),
