@@ -7,6 +7,7 @@ import { identity } from "@/platform/identity";
 import { locator } from "@/platform/locator";
 import { push } from "@/platform/push";
 import { connectToServer } from "@/platform/server";
+import { startWidgets } from "@/platform/widgets";
 import { startApp } from "@/runtime/startApp";
 import type { Services } from "@/services/Services";
 
@@ -21,11 +22,13 @@ const services: Services = {
 	weather: deviceWeather ?? server.weather,
 	identity,
 	locator,
-	backgroundLocator: createBackgroundLocator((fix) =>
-		followInBackground(services, fix),
-	),
+	backgroundLocator: createBackgroundLocator(async (fix) => {
+		await followInBackground(services, fix);
+		await widgets?.flush();
+	}),
 	push,
 	billing,
 };
 
+const widgets = startWidgets(services);
 startApp(services);

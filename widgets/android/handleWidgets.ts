@@ -1,0 +1,53 @@
+import type { Services } from "@/services/Services";
+import {
+	requestWidgetUpdate,
+	type WidgetConfigurationScreenProps,
+	type WidgetTaskHandlerProps,
+} from "react-native-android-widget";
+import { refreshInBackground } from "../refreshInBackground";
+import {
+	forgetChoice,
+	readChoice,
+	restoreWidgetState,
+	saveChoice,
+} from "./choices";
+import { drawWidget } from "./drawWidget";
+
+/** As in app.json. Their layout follows their size, not their name. */
+const WIDGET_NAMES = ["SmallWidget", "MediumWidget"];
+
+/** Runs without any screen when a widget is added, resized, due or removed. */
+export async function handleWidgetTask(
+	services: Services,
+	{ widgetAction, widgetInfo, renderWidget }: WidgetTaskHandlerProps,
+): Promise<void> {
+	await restoreWidgetState(services);
+	if (widgetAction === "WIDGET_DELETED")
+		return forgetChoice(widgetInfo.widgetId);
+	renderWidget(drawWidget(widgetInfo, services.now()));
+	await refreshInBackground(services, [readChoice(widgetInfo.widgetId)]);
+}
+
+export async function configureWidget(
+	services: Services,
+	{ widgetInfo, renderWidget, setResult }: WidgetConfigurationScreenProps,
+	choiceId: string,
+): Promise<void> {
+	saveChoice(widgetInfo.widgetId, choiceId);
+	renderWidget(drawWidget(widgetInfo, services.now()));
+	setResult("ok");
+	await refreshInBackground(services, [choiceId]);
+	renderWidget(drawWidget(widgetInfo, services.now()));
+}
+
+export async function redrawWidgets(services: Services): Promise<void> {
+	await restoreWidgetState(services);
+	await Promise.all(
+		WIDGET_NAMES.map((widgetName) =>
+			requestWidgetUpdate({
+				widgetName,
+				renderWidget: (widgetInfo) => drawWidget(widgetInfo, services.now()),
+			}),
+		),
+	);
+}

@@ -1,0 +1,52 @@
+import { checkEntitlement } from "@/plus/checkEntitlement";
+import { queryClient } from "@/queries/client";
+import { weatherQuery } from "@/queries/weather";
+import type { Services } from "@/services/Services";
+import { usePlus } from "@/stores/plus";
+import { DAY_MS, HOUR_MS, SECOND_MS } from "@coatcheck/core/time/durations";
+import { getSnapshotAge } from "@coatcheck/core/weather/snapshot";
+import { getWidgetPlace } from "@coatcheck/core/widgets/facts";
+import pTimeout from "p-timeout";
+import { readWidgetFacts } from "./appState";
+
+/** Entries are hourly, and every WeatherKit call counts against the quota. */
+export const WIDGET_REFRESH_MS = HOUR_MS;
+
+/** Android ends a widget's task after 30 seconds. */
+const PATIENCE_MS = 20 * SECOND_MS;
+
+/** Renews what widgets with these choices show. What fails stays as it was. */
+export async function refreshInBackground(
+	services: Services,
+	choiceIds: string[],
+): Promise<void> {
+	if (choiceIds.length === 0) return;
+	const work = Promise.allSettled([
+		recheckPlus(services),
+		...choiceIds.map((choiceId) => refreshWeather(services, choiceId)),
+	]);
+	await pTimeout(work, { milliseconds: PATIENCE_MS, message: false });
+}
+
+async function refreshWeather(
+	services: Services,
+	choiceId: string,
+): Promise<void> {
+	const now = services.now();
+	const facts = readWidgetFacts();
+	const place = getWidgetPlace(facts, choiceId, now);
+	if (!place) return;
+	const snapshot = facts.snapshots[place.id];
+	if (!snapshot || getSnapshotAge(snapshot, now) >= WIDGET_REFRESH_MS)
+		await queryClient.fetchQuery(weatherQuery(services, place));
+}
+
+/** Widgets trust that a subscription renews, so they must hear when it did not. */
+async function recheckPlus({ billing, now }: Services): Promise<void> {
+	const { entitlement } = usePlus.getState();
+	if (!billing || !entitlement?.isPlus) return;
+	const { lastCheckedAt, expiresAt } = entitlement;
+	const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= now();
+	if (hasExpired || Math.abs(now() - Date.parse(lastCheckedAt)) >= DAY_MS)
+		await checkEntitlement(billing);
+}
