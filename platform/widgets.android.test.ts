@@ -1,8 +1,9 @@
+import { launchAndroid } from "@/test/support/androidLauncher";
 import { RENEWING_PLUS } from "@/test/support/headlessApp";
 import { BRISTOL, NOW, TOKYO } from "@/test/support/widgets";
 import { DAY_MS, HOUR_MS } from "@coatcheck/core/time/durations";
+import { focusManager } from "@tanstack/react-query";
 import { expect, it, vi } from "vitest";
-import { launchAndroid } from "@/test/support/androidLauncher";
 
 const PLUS = { plus: { entitlement: RENEWING_PLUS } };
 const settle = () => vi.advanceTimersByTimeAsync(2000);
@@ -125,7 +126,6 @@ it("remembers a choice across launches, and forgets it with the widget", async (
 it("follows units and theme, at once when the user leaves the app", async () => {
 	const { send, read } = await launchAndroid();
 	const { useSettings } = await import("@/stores/settings");
-	const { focusManager } = await import("@tanstack/react-query");
 	await send("WIDGET_ADDED", 1);
 	useSettings.setState({ tempUnit: "fahrenheit", theme: "dark" });
 	focusManager.setFocused(false);

@@ -1,6 +1,7 @@
 import { launchHeadless, RENEWING_PLUS } from "@/test/support/headlessApp";
 import { NOW, TOKYO } from "@/test/support/widgets";
 import { DAY_MS, HOUR_MS } from "@coatcheck/core/time/durations";
+import { focusManager } from "@tanstack/react-query";
 import { readFileSync } from "node:fs";
 import { expect, it, vi } from "vitest";
 
@@ -75,6 +76,15 @@ it("refreshes only the places that a widget has lately asked for", async () => {
 	await runTask();
 	expect(listTemps(readFeed())).toEqual(["Current place 11°", "Tokyo 25°"]);
 	expect(services.weather.getSnapshot).toHaveBeenCalledOnce();
+});
+
+it("refreshes another place's widget when the app is opened", async () => {
+	const { group, readFeed } = await launchIos();
+	group.set(`askedAt.${TOKYO.id}`, String(NOW));
+	vi.setSystemTime(NOW + HOUR_MS);
+	focusManager.onFocus();
+	await vi.advanceTimersByTimeAsync(2000);
+	expect(listTemps(readFeed())).toContain("Tokyo 25°");
 });
 
 it("leaves nothing of the user in the App Group after Delete all data", async () => {

@@ -41,7 +41,6 @@ export async function launchAndroid(stores) {
 	return {
 		...app,
 		native,
-		drawn,
 		widgets: startWidgets(app.services),
 		send(widgetAction, widgetId, overrides) {
 			const info = {

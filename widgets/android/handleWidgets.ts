@@ -4,7 +4,7 @@ import {
 	type WidgetConfigurationScreenProps,
 	type WidgetTaskHandlerProps,
 } from "react-native-android-widget";
-import { refreshInBackground } from "../refreshInBackground";
+import { refreshWidgets } from "../refreshWidgets";
 import {
 	forgetChoice,
 	readChoice,
@@ -25,7 +25,7 @@ export async function handleWidgetTask(
 	if (widgetAction === "WIDGET_DELETED")
 		return forgetChoice(widgetInfo.widgetId);
 	renderWidget(drawWidget(widgetInfo, services.now()));
-	await refreshInBackground(services, [readChoice(widgetInfo.widgetId)]);
+	await refreshWidgets(services, [readChoice(widgetInfo.widgetId)]);
 }
 
 export async function configureWidget(
@@ -36,7 +36,8 @@ export async function configureWidget(
 	saveChoice(widgetInfo.widgetId, choiceId);
 	renderWidget(drawWidget(widgetInfo, services.now()));
 	setResult("ok");
-	await refreshInBackground(services, [choiceId]);
+	// The chosen place's weather may be old, and the next wake-up half an hour away.
+	await refreshWidgets(services, [choiceId]);
 	renderWidget(drawWidget(widgetInfo, services.now()));
 }
 

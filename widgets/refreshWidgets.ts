@@ -1,10 +1,9 @@
 import { checkEntitlement } from "@/plus/checkEntitlement";
 import { queryClient } from "@/queries/client";
-import { weatherQuery } from "@/queries/weather";
+import { readSnapshotAge, weatherQuery } from "@/queries/weather";
 import type { Services } from "@/services/Services";
 import { usePlus } from "@/stores/plus";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@coatcheck/core/time/durations";
-import { getSnapshotAge } from "@coatcheck/core/weather/snapshot";
 import { getWidgetPlace } from "@coatcheck/core/widgets/facts";
 import pTimeout from "p-timeout";
 import { readWidgetFacts } from "./appState";
@@ -16,7 +15,7 @@ export const WIDGET_REFRESH_MS = HOUR_MS;
 const PATIENCE_MS = 20 * SECOND_MS;
 
 /** Renews what widgets with these choices show. What fails stays as it was. */
-export async function refreshInBackground(
+export async function refreshWidgets(
 	services: Services,
 	choiceIds: string[],
 ): Promise<void> {
@@ -32,12 +31,8 @@ async function refreshWeather(
 	services: Services,
 	choiceId: string,
 ): Promise<void> {
-	const now = services.now();
-	const facts = readWidgetFacts();
-	const place = getWidgetPlace(facts, choiceId, now);
-	if (!place) return;
-	const snapshot = facts.snapshots[place.id];
-	if (!snapshot || getSnapshotAge(snapshot, now) >= WIDGET_REFRESH_MS)
+	const place = getWidgetPlace(readWidgetFacts(), choiceId, services.now());
+	if (place && readSnapshotAge(place) >= WIDGET_REFRESH_MS)
 		await queryClient.fetchQuery(weatherQuery(services, place));
 }
 
