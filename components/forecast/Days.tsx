@@ -23,7 +23,7 @@ export function Days({ briefing, air }: WeatherData): ReactNode {
 					The daily forecast is missing right now. Refresh to try again.
 				</Label>
 			) : (
-				<View role="list" style={{ gap: 13 * scale }}>
+				<View role="list" style={{ gap: 12 * scale }}>
 					{days.map((day) => (
 						<DayLine key={day.date} day={day} tempLength={tempLength} />
 					))}

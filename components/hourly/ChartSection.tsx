@@ -16,7 +16,7 @@ export function ChartSection({ view, chosen }: ChartSectionProps): ReactNode {
 	return (
 		<>
 			<Readout view={view} chosen={chosen} />
-			<Chart view={view} plotHeight={200}>
+			<Chart view={view} form="full">
 				{(frame) => <HourPicker view={view} frame={frame} chosen={chosen} />}
 			</Chart>
 			<Label testID="summary" size="title">

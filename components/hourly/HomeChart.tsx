@@ -1,8 +1,11 @@
+import { Section } from "@/components/ui/Section";
 import { useTheme } from "@/components/ui/theme";
 import { useMayUse } from "@/hooks/useAccess";
 import { useIsOnline } from "@/hooks/useDeviceSignals";
 import type { Briefing } from "@coatcheck/core/wording/briefing";
 import { useEffect, type ReactNode } from "react";
+import { View } from "react-native";
+import { useChartHeight } from "./chart/useChartHeight";
 import { loadChunk, useChunk } from "./loadChunk";
 
 /** Long enough for Home's answers to be drawn first. */
@@ -16,7 +19,8 @@ export function HomeChart({ briefing }: { briefing: Briefing }): ReactNode {
 	const { isWide } = useTheme();
 	const isAllowed = useMayUse("hourly");
 	const isOnline = useIsOnline();
-	const { chunk } = useChunk();
+	const { chunk, hasFailed } = useChunk();
+	const { height } = useChartHeight("glance");
 
 	useEffect(() => {
 		if (!isAllowed) return;
@@ -24,9 +28,12 @@ export function HomeChart({ briefing }: { briefing: Briefing }): ReactNode {
 		return () => clearTimeout(timer);
 	}, [isAllowed, isOnline]);
 
-	return (
-		isAllowed &&
-		isWide &&
-		chunk && <chunk.TemperatureGlance briefing={briefing} />
+	if (!isAllowed || !isWide || hasFailed) return null;
+	return chunk ? (
+		<chunk.TemperatureGlance briefing={briefing} />
+	) : (
+		<Section title="Temperature">
+			<View style={{ height }} />
+		</Section>
 	);
 }

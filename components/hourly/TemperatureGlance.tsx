@@ -26,7 +26,7 @@ export function TemperatureGlance({
 				label={`${title}. ${view.summary}`}
 				onPress={() => router.push("/hourly/temperature")}
 			>
-				<Chart view={view} plotHeight={125}>
+				<Chart view={view} form="glance">
 					{(frame) => <Cursor view={view} frame={frame} index={0} />}
 				</Chart>
 			</Touchable>

@@ -1,4 +1,3 @@
-import { useTheme } from "@/components/ui/theme";
 import type { ChartView } from "@coatcheck/core/hourly/view";
 import { memo, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
@@ -9,27 +8,20 @@ import { buildFrame, type Frame, type LayerProps } from "./frame";
 import { OutfitStrip } from "./OutfitStrip";
 import { Strip } from "./Strip";
 import { TimeLabels } from "./TimeLabels";
+import { useChartHeight, type ChartForm } from "./useChartHeight";
 import { Values } from "./Values";
-
-const FONT_SIZE = 12;
-/** Past this the labels would crowd out the chart. The list grows without limit. */
-const LARGEST_TEXT_SCALE = 1.4;
-/** The lines of text above and below the plot. */
-const LABEL_LINES = 7.5;
 
 interface ChartProps {
 	view: ChartView;
-	plotHeight: number;
+	form: ChartForm;
 	/** Draws over the chart. */
 	children(frame: Frame): ReactNode;
 }
 
-/** Any metric's chart. Its height is the same for all, so nothing shifts. */
-export function Chart({ view, plotHeight, children }: ChartProps): ReactNode {
-	const { scale, textScale } = useTheme();
+/** Any metric's chart, as wide as its parent. */
+export function Chart({ view, form, children }: ChartProps): ReactNode {
 	const [width, setWidth] = useState(0);
-	const fontSize = FONT_SIZE * Math.min(textScale, LARGEST_TEXT_SCALE * scale);
-	const height = plotHeight * scale + LABEL_LINES * fontSize;
+	const { height, fontSize } = useChartHeight(form);
 	const frame = useMemo(
 		() => buildFrame(view, { width, height, fontSize }),
 		[view, width, height, fontSize],

@@ -4,7 +4,8 @@ import { scaleLinear } from "d3-scale";
 /** A generous average for our typeface, in font sizes. SVG can't measure text. */
 const LETTER_WIDTH = 0.58;
 const LABEL_GAP = 6;
-const ROUND_MARK_COUNT = 4;
+/** About how far apart round gridlines lie, in font sizes. */
+const GRID_SPACING = 3.5;
 
 export interface ChartSize {
 	width: number;
@@ -44,7 +45,9 @@ export function buildFrame({ rows, plot }: ChartView, size: ChartSize): Frame {
 	const bottom = axisTop - (plot.strip ? fontSize * 3.25 : 0);
 
 	const y = scaleLinear(plot.domain, [bottom, top]);
-	const gridlines = (plot.marks ?? y.ticks(ROUND_MARK_COUNT)).map((mark) => ({
+	const count = (bottom - top) / (fontSize * GRID_SPACING);
+	const marks = plot.marks ?? y.nice(count).ticks(count);
+	const gridlines = marks.map((mark) => ({
 		y: y(mark),
 		label: plot.nameMark(mark),
 	}));

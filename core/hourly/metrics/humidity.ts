@@ -5,7 +5,8 @@ import {
 } from "../../weather/measures";
 import type { Hour } from "../../weather/outlook";
 import { findRuns } from "../../weather/runs";
-import { HUMIDITY_NAMES, joinSentences } from "../../wording/phrases";
+import { HUMIDITY_NAMES } from "../../wording/phrases";
+import { joinClauses } from "../clauses";
 import type { MetricSpec } from "../metricSpec";
 import { sayFrom, sayPeriod } from "../moments";
 
@@ -32,10 +33,10 @@ export const HUMIDITY: MetricSpec = {
 		const band = hours.map(getBand).find((each) => each !== "pleasant");
 		const [run, again] = findRuns(hours, (hour) => getBand(hour) === band);
 		if (!run) return "Pleasant throughout, neither dry nor humid";
-		return joinSentences(
+		return joinClauses(
 			// A bare "Dry" would be taken for "no rain".
 			`${band === "dry" ? "Dry air" : "Humid"} ${sayPeriod(briefing, run)}`,
-			again && `Again ${sayFrom(briefing, again.start)}`,
+			again && `and again ${sayFrom(briefing, again.start)}`,
 		);
 	},
 };

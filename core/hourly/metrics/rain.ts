@@ -1,6 +1,5 @@
 import {
 	findRainSpells,
-	judgeRain,
 	LIKELY_RAIN_PERCENT,
 	POSSIBLE_RAIN_PERCENT,
 	UMBRELLA_TOTAL_MM,
@@ -8,9 +7,10 @@ import {
 	type UmbrellaNeed,
 } from "../../guidance/rainSpells";
 import type { Hour } from "../../weather/outlook";
-import { isWet, type RainTally } from "../../weather/precipitation";
+import { isWet, tallyRain, type RainTally } from "../../weather/precipitation";
 import type { Briefing } from "../../wording/briefing";
-import { joinSentences, nameRain, PRECIP_NAMES } from "../../wording/phrases";
+import { nameRain, PRECIP_NAMES } from "../../wording/phrases";
+import { joinClauses } from "../clauses";
 import { findPeak } from "../findPeak";
 import type { MetricSpec } from "../metricSpec";
 import { sayFrom, sayPeriod } from "../moments";
@@ -57,15 +57,12 @@ export const RAIN: MetricSpec = {
 		if (spells.length === 0) return describeNoSpell(briefing, hours);
 		const main = findPeak(spells, ({ need }) => WEIGHTS[need]);
 		const other = spells.find((each) => each !== main && each.need !== "none");
-		const sentence = describeSpell(briefing, main);
-		if (!other) return sentence;
-		const from = sayFrom(briefing, other.start);
-		return other.start < main.start
-			? joinSentences(`${nameRain(other)} ${from}`, sentence)
-			: joinSentences(
-					sentence,
-					`More ${other.need === "yes" ? from : `possible ${from}`}`,
-				);
+		const likely = main.peakChance >= LIKELY_RAIN_PERCENT ? " likely" : "";
+		return joinClauses(
+			`${nameRain(main)}${likely} ${sayPeriod(briefing, main)}`,
+			sayTotal(briefing, main),
+			other && mentionSpell(briefing, other, main),
+		);
 	},
 };
 
@@ -89,23 +86,32 @@ function adviseOnRain(hour: Hour, spell: RainSpell | undefined): string {
 	return spell.need === "yes" ? "Take an umbrella" : "Maybe an umbrella";
 }
 
-function describeSpell(briefing: Briefing, spell: RainSpell): string {
-	const likely = spell.peakChance >= LIKELY_RAIN_PERCENT ? " likely" : "";
-	return `${nameRain(spell)}${likely} ${sayPeriod(briefing, spell)}${sayTotal(briefing, spell)}`;
+function mentionSpell(
+	briefing: Briefing,
+	spell: RainSpell,
+	main: RainSpell,
+): string {
+	const from = sayFrom(briefing, spell.start);
+	if (spell.start < main.start) return `and a chance of ${spell.type} ${from}`;
+	const what = spell.type === main.type ? "more" : spell.type;
+	return `${spell.need === "yes" ? "then" : "then maybe"} ${what} ${from}`;
 }
 
 function describeNoSpell(briefing: Briefing, hours: Hour[]): string {
-	const rain = judgeRain(hours);
+	const rain = tallyRain(hours);
 	// Traces can add up to an umbrella without any one hour being wet.
 	if (rain.totalMm > 0)
-		return `Traces of ${rain.type}${sayTotal(briefing, rain)}`;
+		return joinClauses(`Only traces of ${rain.type}`, sayTotal(briefing, rain));
 	if (rain.peakChance > 0)
 		return `${PRECIP_NAMES[rain.type]} is unlikely: ${briefing.format.percent(rain.peakChance)} at most`;
 	return "No rain or snow in the forecast";
 }
 
-function sayTotal({ format }: Briefing, { type, totalMm }: RainTally): string {
-	return type === "rain" && totalMm > 0
-		? `, ${format.rain(totalMm)} in all`
-		: "";
+function sayTotal(
+	{ format, prefs }: Briefing,
+	{ type, totalMm }: RainTally,
+): string | false {
+	// "0.1 in in all" would stutter.
+	const inAll = prefs.rainUnit === "in" ? "altogether" : "in all";
+	return type === "rain" && totalMm > 0 && `${format.rain(totalMm)} ${inAll}`;
 }

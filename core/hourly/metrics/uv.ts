@@ -10,6 +10,7 @@ import {
 } from "../../weather/measures";
 import { findRuns } from "../../weather/runs";
 import { UV_NAMES } from "../../wording/phrases";
+import { joinClauses } from "../clauses";
 import { findPeak } from "../findPeak";
 import type { MetricSpec } from "../metricSpec";
 import { sayPeriod, sayWhen } from "../moments";
@@ -53,6 +54,14 @@ export const UV: MetricSpec = {
 		const [run] = findRuns(hours, (hour) => reaches(hour.uvIndex, MODERATE_UV));
 		if (!run) return "Low UV throughout: no protection needed";
 		const peak = findPeak(hours, (hour) => hour.uvIndex);
-		return `Sunscreen ${sayPeriod(briefing, run)}. Strongest sun ${sayWhen(briefing, peak.start)}`;
+		const first = findPeak(run.hours, (hour) => hour.uvIndex);
+		const [near, top] = [first, peak].map((hour) =>
+			briefing.format.number(hour.uvIndex),
+		);
+		return joinClauses(
+			`Sunscreen ${sayPeriod(briefing, run)}`,
+			`with UV up to ${near}`,
+			top !== near && `then ${top} ${sayWhen(briefing, peak.start)}`,
+		);
 	},
 };

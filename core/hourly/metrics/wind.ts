@@ -6,6 +6,7 @@ import {
 } from "../../weather/measures";
 import type { Hour } from "../../weather/outlook";
 import { findRuns } from "../../weather/runs";
+import { joinClauses } from "../clauses";
 import { findPeak } from "../findPeak";
 import type { MetricSpec } from "../metricSpec";
 import { sayPeriod, sayWhen } from "../moments";
@@ -47,16 +48,21 @@ export const WIND: MetricSpec = {
 	},
 
 	summarize(briefing, hours) {
+		const { format } = briefing;
 		const peak = findPeak(hours, getTopSpeed);
 		if (isCalm(peak)) return "Calm throughout";
-		const speed = briefing.format.speed(getTopSpeed(peak));
-		const top = `${peak.windGust === null ? "Wind reaches" : "Gusts reach"} ${speed} ${sayWhen(briefing, peak.start)}`;
 		const [windy] = findRuns(hours, (hour) =>
 			reaches(getTopSpeed(hour), WINDY_GUST_KMH),
 		);
-		return windy
-			? `Windy ${sayPeriod(briefing, windy)}. ${top}`
-			: `No strong wind. ${top}`;
+		const first = windy ? findPeak(windy.hours, getTopSpeed) : peak;
+		const [near, top] = [first, peak].map((hour) =>
+			format.speed(getTopSpeed(hour)),
+		);
+		return joinClauses(
+			windy ? `Windy ${sayPeriod(briefing, windy)}` : "No strong wind",
+			`with ${first.windGust === null ? "speeds" : "gusts"} up to ${near}`,
+			top !== near && `then ${top} ${sayWhen(briefing, peak.start)}`,
+		);
 	},
 };
 
