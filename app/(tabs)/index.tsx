@@ -1,3 +1,4 @@
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { Attribution } from "@/components/home/Attribution";
 import { ChangesAhead } from "@/components/home/ChangesAhead";
 import { Columns } from "@/components/home/Columns";
@@ -7,9 +8,11 @@ import { Headline } from "@/components/home/Headline";
 import { HomeNotices } from "@/components/home/HomeNotices";
 import { HomePage } from "@/components/home/HomePage";
 import { OutfitStages } from "@/components/home/OutfitStages";
-import { HomeChart } from "@/components/hourly/HomeChart";
+import { GlanceSlot } from "@/components/hourly/GlanceSlot";
 import { WithShownPlace } from "@/components/location/WithShownPlace";
 import type { ReactNode } from "react";
+
+const TemperatureGlance = lazyScreen(() => import("@/components/hourly/charts").then((charts) => charts.TemperatureGlance));
 
 export default function HomeScreen(): ReactNode {
 	return (
@@ -34,7 +37,7 @@ export default function HomeScreen(): ReactNode {
 									<>
 										<ChangesAhead briefing={data.briefing} />
 										<OutfitStages briefing={data.briefing} />
-										<HomeChart briefing={data.briefing} />
+										<GlanceSlot><TemperatureGlance briefing={data.briefing} /></GlanceSlot>
 										<Attribution {...data} />
 									</>
 								}

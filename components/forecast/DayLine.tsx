@@ -3,10 +3,12 @@ import { useTheme } from "@/components/ui/theme";
 import { WeatherIcon } from "@/components/weather/WeatherIcon";
 import type { DayRow } from "@coatcheck/core/forecast/days";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RangeBar } from "./RangeBar";
 
 const TEMP_WIDTH_PER_LETTER = 12;
+/** Under this, at the usual text size, the figures would leave the bar no room. */
+const LEAST_INLINE_WIDTH = 240;
 
 interface DayLineProps {
 	day: DayRow;
@@ -16,6 +18,9 @@ interface DayLineProps {
 
 export function DayLine({ day, tempLength }: DayLineProps): ReactNode {
 	const { scale, textScale } = useTheme();
+	const isStacked =
+		useWindowDimensions().width < LEAST_INLINE_WIDTH * textScale;
+	const bar = <RangeBar range={day.range} />;
 	const temp = [
 		styles.temp,
 		{ minWidth: tempLength * TEMP_WIDTH_PER_LETTER * textScale },
@@ -33,11 +38,12 @@ export function DayLine({ day, tempLength }: DayLineProps): ReactNode {
 					<Label size="title" tone="grey" style={temp}>
 						{day.low}
 					</Label>
-					<RangeBar range={day.range} />
+					<View style={styles.middle}>{!isStacked && bar}</View>
 					<Label size="title" style={temp}>
 						{day.high}
 					</Label>
 				</View>
+				{isStacked && bar}
 				<Label size="caption" tone="grey">
 					{day.note}
 				</Label>
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
 	name: { paddingTop: 3 },
 	weather: { flexGrow: 1, flexShrink: 1 },
 	range: { flexDirection: "row", alignItems: "center", gap: 8 },
+	middle: { flex: 1 },
 	temp: { textAlign: "right" },
 });

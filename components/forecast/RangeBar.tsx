@@ -30,7 +30,7 @@ export function RangeBar({ range }: Pick<DayRow, "range">): ReactNode {
 
 const styles = StyleSheet.create({
 	bar: {
-		flex: 1,
+		marginVertical: 6,
 		flexDirection: "row",
 		alignItems: "center",
 		height: THICKNESS,

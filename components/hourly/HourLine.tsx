@@ -49,7 +49,7 @@ export const HourLine = memo(function HourLine({
 				aria-current={isChosen}
 				accessibilityState={{ selected: isChosen }}
 				onPress={() => chosen.setState(row.start, true)}
-				style={styles.line}
+				style={[styles.line, { paddingVertical: 3 * textScale ** 2 }]}
 			>
 				<Label
 					size="title"
@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
 		flexWrap: "wrap",
 		justifyContent: "flex-start",
 		columnGap: 8,
-		paddingVertical: 3,
 	},
 	words: { flexGrow: 1, flexShrink: 1 },
 });

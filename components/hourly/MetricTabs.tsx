@@ -4,7 +4,11 @@ import { Touchable } from "@/components/ui/Touchable";
 import { METRIC_SPECS } from "@coatcheck/core/hourly/describeHourly";
 import { METRICS, type Metric } from "@coatcheck/core/wording/tiles";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+/** The narrowest window that fits three names abreast, at the usual text size. */
+const LEAST_GRID_WIDTH = 320;
+const COLUMN_WIDTHS = ["39%", "36%", "24%"] as const;
 
 interface MetricTabsProps {
 	chosen: Metric;
@@ -12,17 +16,21 @@ interface MetricTabsProps {
 }
 
 export function MetricTabs({ chosen, onChoose }: MetricTabsProps): ReactNode {
-	const { isWide } = useTheme();
+	const { isWide, textScale } = useTheme();
+	const { width } = useWindowDimensions();
+	const isGrid = !isWide && width >= LEAST_GRID_WIDTH * textScale;
 	return (
-		<View role="tablist" style={styles.tabs}>
-			{METRICS.map((metric) => (
+		<View role="tablist" style={[styles.tabs, !isGrid && styles.flowing]}>
+			{METRICS.map((metric, index) => (
 				<Touchable
 					key={metric}
 					role="tab"
 					label={METRIC_SPECS[metric].name}
 					aria-selected={metric === chosen}
 					onPress={() => onChoose(metric)}
-					style={[styles.tab, !isWide && styles.third]}
+					style={
+						isGrid && { width: COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }
+					}
 				>
 					<Label
 						size="lead"
@@ -39,6 +47,5 @@ export function MetricTabs({ chosen, onChoose }: MetricTabsProps): ReactNode {
 
 const styles = StyleSheet.create({
 	tabs: { flexDirection: "row", flexWrap: "wrap" },
-	tab: { flexGrow: 1, paddingRight: 8 },
-	third: { minWidth: "33.33%" },
+	flowing: { columnGap: 24 },
 });

@@ -86,7 +86,7 @@ function describeForecast(
 		),
 		summary: known.some((hour) => hour !== now)
 			? spec.summarize(briefing, known)
-			: "No forecast beyond this hour right now",
+			: "The forecast ends with this hour",
 	};
 }
 

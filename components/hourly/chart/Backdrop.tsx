@@ -9,7 +9,7 @@ import { findStretches } from "./stretches";
 /** Nights, the band and the labelled gridlines. */
 export function Backdrop({ view, frame }: LayerProps): ReactNode {
 	const { colors } = useTheme();
-	const { x, y, left, top, bottom, width, fontSize, gridlines } = frame;
+	const { x, y, left, top, bottom, width, gridlines } = frame;
 	const { band } = view.plot;
 	const nights = findStretches(view.rows.map((row) => row.isNight))
 		.filter(({ value: isNight }) => isNight)
@@ -35,9 +35,8 @@ export function Backdrop({ view, frame }: LayerProps): ReactNode {
 					/>
 					<ChartText
 						frame={frame}
-						x={width - fontSize / 2}
-						y={y(band.min) - fontSize}
-						textAnchor="end"
+						x={0}
+						y={y((band.min + band.max) / 2)}
 						fill={colors.ink}
 					>
 						{band.label}

@@ -76,6 +76,9 @@ function Amounts({ frame, amounts, max, maxLabel }: AmountsProps): ReactNode {
 			<ChartText frame={frame} x={0} y={y(max)}>
 				{maxLabel}
 			</ChartText>
+			<ChartText frame={frame} x={0} y={y(0)}>
+				0
+			</ChartText>
 			<Path testID="amounts" d={drawBoxes(bars)} fill={colors.ink} />
 		</>
 	);

@@ -5,7 +5,7 @@ import { scaleLinear } from "d3-scale";
 const LETTER_WIDTH = 0.58;
 const LABEL_GAP = 6;
 /** About how far apart round gridlines lie, in font sizes. */
-const GRID_SPACING = 3.5;
+const GRID_SPACING = 3;
 
 export interface ChartSize {
 	width: number;
@@ -46,7 +46,7 @@ export function buildFrame({ rows, plot }: ChartView, size: ChartSize): Frame {
 
 	const y = scaleLinear(plot.domain, [bottom, top]);
 	const count = (bottom - top) / (fontSize * GRID_SPACING);
-	const marks = plot.marks ?? y.nice(count).ticks(count);
+	const marks = plot.marks ?? y.ticks(count).filter(Number.isInteger);
 	const gridlines = marks.map((mark) => ({
 		y: y(mark),
 		label: plot.nameMark(mark),
@@ -54,6 +54,7 @@ export function buildFrame({ rows, plot }: ChartView, size: ChartSize): Frame {
 
 	const labels = gridlines.map(({ label }) => label);
 	if (plot.strip?.kind === "amounts") labels.push(plot.strip.maxLabel);
+	if (plot.band) labels.push(plot.band.label);
 	const left =
 		Math.max(...labels.map((label) => estimateWidth(label, fontSize))) +
 		LABEL_GAP;

@@ -37,14 +37,20 @@ export function placeTimes(
 /** Each day's name under its noon, or else under the part that is on the chart. */
 export function placeDays(frame: Frame, slots: Slot[]): AxisLabel[] {
 	const days = findStretches(slots.map(({ clock }) => clock.date));
-	const labels = days.map(({ value: date, first, last }) => {
+	const labels = days.flatMap(({ value: date, first, last }) => {
 		const noon = slots.find(
 			({ clock }) => clock.date === date && clock.hour === NOON,
 		);
 		const index = noon
 			? slots.indexOf(noon) - noon.clock.minute / 60
 			: (first + last) / 2;
-		return { text: abbreviateWeekday(date), at: frame.x(index) };
+		const text = abbreviateWeekday(date);
+		// A sliver's name would stand under midnight, and be read as the other day's.
+		const isSliver =
+			!noon &&
+			days.length > 1 &&
+			(last - first) * frame.hourWidth < estimateWidth(text, frame.fontSize);
+		return isSliver ? [] : { text, at: frame.x(index) };
 	});
 	return fitLabels(frame, labels);
 }

@@ -1,19 +1,22 @@
 import {
 	findRainSpells,
 	LIKELY_RAIN_PERCENT,
+	mayRain,
 	POSSIBLE_RAIN_PERCENT,
 	UMBRELLA_TOTAL_MM,
 	type RainSpell,
 	type UmbrellaNeed,
 } from "../../guidance/rainSpells";
+import { reaches } from "../../weather/measures";
 import type { Hour } from "../../weather/outlook";
 import { isWet, tallyRain, type RainTally } from "../../weather/precipitation";
+import type { PrecipType } from "../../weather/snapshot";
 import type { Briefing } from "../../wording/briefing";
 import { nameRain, PRECIP_NAMES } from "../../wording/phrases";
 import { joinClauses } from "../clauses";
 import { findPeak } from "../findPeak";
 import type { MetricSpec } from "../metricSpec";
-import { sayFrom, sayPeriod } from "../moments";
+import { sayFrom, sayPeriod, sayWhen } from "../moments";
 
 const WEIGHTS: Record<UmbrellaNeed, number> = { none: 0, maybe: 1, yes: 2 };
 
@@ -67,21 +70,30 @@ export const RAIN: MetricSpec = {
 };
 
 function describeAmount({ format }: Briefing, hour: Hour): string | undefined {
-	const type = hour.precipType ?? "rain";
+	const type = getType(hour);
 	const amount = format.rain(hour.precipMm);
-	if (type !== "rain" && (isWet(hour) || hour.precipProb || hour.precipMm)) {
+	if (hour.precipMm) {
 		// Bare millimetres of snow would be read as its depth.
-		return hour.precipMm
-			? `${PRECIP_NAMES[type]}, ${amount} as water`
-			: `As ${type}`;
+		return type === "rain"
+			? `${amount} of rain`
+			: `${PRECIP_NAMES[type]}, ${amount} as water`;
 	}
-	if (hour.precipMm === null) return undefined;
-	return hour.precipMm > 0 ? `${amount} of rain` : amount;
+	if (type !== "rain" && mayRain(hour)) return `As ${type}`;
+	return hour.precipMm === null ? undefined : amount;
+}
+
+function getType(hour: Hour): PrecipType {
+	return hour.precipType ?? "rain";
 }
 
 /** By the hour's whole spell, as Home's "Changes ahead" judges it. */
 function adviseOnRain(hour: Hour, spell: RainSpell | undefined): string {
-	if (!spell) return hour.precipProb || hour.precipMm ? "Mostly dry" : "Dry";
+	if (!spell) {
+		if (hour.precipMm) return "Mostly dry";
+		return reaches(hour.precipProb, 1)
+			? `${PRECIP_NAMES[getType(hour)]} unlikely`
+			: "Dry";
+	}
 	if (spell.need === "none") return nameRain(spell);
 	return spell.need === "yes" ? "Take an umbrella" : "Maybe an umbrella";
 }
@@ -91,8 +103,9 @@ function mentionSpell(
 	spell: RainSpell,
 	main: RainSpell,
 ): string {
+	if (spell.start < main.start)
+		return `with a first chance ${sayWhen(briefing, spell.start)}`;
 	const from = sayFrom(briefing, spell.start);
-	if (spell.start < main.start) return `and a chance of ${spell.type} ${from}`;
 	const what = spell.type === main.type ? "more" : spell.type;
 	return `${spell.need === "yes" ? "then" : "then maybe"} ${what} ${from}`;
 }

@@ -67,8 +67,8 @@ export const TEMPERATURE: MetricSpec = {
 		if (isSteady) return `Steady at ${briefing.format.temp(high.temp)}`;
 		const warmest = sayWhen(briefing, high.start);
 		const coldest = sayWhen(briefing, low.start);
-		// A night of 24° is not cold.
-		const isMild = dressFor(briefing, low) === "tShirt";
+		// A night that needs no jacket is not cold.
+		const isMild = ["lightLayer", "tShirt"].includes(dressFor(briefing, low));
 		const lowName = isMild ? "Coolest" : "Coldest";
 		return low.start < high.start
 			? `${lowName} ${coldest}, warmest ${warmest}`

@@ -8,7 +8,7 @@ import type { Hour } from "../../weather/outlook";
 import { findRuns } from "../../weather/runs";
 import { joinClauses } from "../clauses";
 import { findPeak } from "../findPeak";
-import type { MetricSpec } from "../metricSpec";
+import type { MetricSpec, Reading } from "../metricSpec";
 import { sayPeriod, sayWhen } from "../moments";
 
 // Where forces 1 and 4 begin on the Beaufort scale.
@@ -28,7 +28,7 @@ export const WIND: MetricSpec = {
 			detail: isCalm(hour)
 				? undefined
 				: `${format.direction(hour.windDir)}, gusts ${format.bareSpeed(hour.windGust)}`,
-			advice: adviseOnWind(hour),
+			...adviseOnWind(hour),
 		}),
 
 	plot({ outlook, format }, trace) {
@@ -74,10 +74,11 @@ function isCalm(hour: Hour): boolean {
 	return !reaches(getTopSpeed(hour), LIGHT_AIR_KMH);
 }
 
-function adviseOnWind(hour: Hour): string {
+function adviseOnWind(hour: Hour): Pick<Reading, "advice" | "shortAdvice"> {
 	if (reaches(getTopSpeed(hour), STRONG_GUST_KMH))
-		return "Strong gusts: take care";
-	if (reaches(getTopSpeed(hour), WINDY_GUST_KMH)) return "Windy: hold your hat";
-	if (reaches(hour.windSpeed, BREEZE_KMH)) return "Breezy";
-	return isCalm(hour) ? "Calm" : "Light wind";
+		return { advice: "Strong gusts: take care", shortAdvice: "Take care" };
+	if (reaches(getTopSpeed(hour), WINDY_GUST_KMH))
+		return { advice: "Windy: hold your hat", shortAdvice: "Windy" };
+	if (reaches(hour.windSpeed, BREEZE_KMH)) return { advice: "Breezy" };
+	return { advice: isCalm(hour) ? "Calm" : "Light wind" };
 }
