@@ -1,8 +1,6 @@
 import { lazyScreen } from "@/components/frame/lazyScreen";
 import { WithShownPlace } from "@/components/location/WithShownPlace";
 import { RequirePlus } from "@/components/plus/RequirePlus";
-import { METRICS } from "@coatcheck/core/wording/tiles";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 const HourlyPage = lazyScreen(() =>
@@ -10,13 +8,9 @@ const HourlyPage = lazyScreen(() =>
 );
 
 export default function HourlyScreen(): ReactNode {
-	const asked = String(useLocalSearchParams().metric).toLowerCase();
-	const metric = METRICS.find((each) => each === asked) ?? "temperature";
 	return (
 		<RequirePlus feature="hourly">
-			<WithShownPlace>
-				{(place) => <HourlyPage place={place} metric={metric} />}
-			</WithShownPlace>
+			<WithShownPlace>{(place) => <HourlyPage place={place} />}</WithShownPlace>
 		</RequirePlus>
 	);
 }

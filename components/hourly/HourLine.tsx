@@ -33,6 +33,7 @@ export const HourLine = memo(function HourLine({
 		chosen,
 		(time) => rows[findSlotIndex(rows, time)] === row,
 	);
+	const brief = { ...row, advice: row.shortAdvice ?? row.advice };
 	const longestTime = Math.max(...rows.map(({ time }) => time.length));
 	return (
 		<View style={column}>
@@ -44,7 +45,7 @@ export const HourLine = memo(function HourLine({
 			<Touchable
 				role="button"
 				testID="hour"
-				label={speakRow(row)}
+				label={speakRow(brief)}
 				// Browsers allow no "selected" on a button, and phones know no "current".
 				aria-current={isChosen}
 				accessibilityState={{ selected: isChosen }}
@@ -60,7 +61,7 @@ export const HourLine = memo(function HourLine({
 				</Label>
 				<View style={[styles.words, { flexBasis: 140 * textScale }]}>
 					<Label size="title">{sayValue(row)}</Label>
-					<Label tone="grey">{sayMeaning(row)}</Label>
+					<Label tone="grey">{sayMeaning(brief)}</Label>
 				</View>
 			</Touchable>
 		</View>

@@ -1,28 +1,21 @@
 import { PageFrame, useColumnStyle } from "@/components/frame/Page";
-import { ScrollArea } from "@/components/frame/ScrollArea";
 import { Attribution } from "@/components/home/Attribution";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { NoWeather } from "@/components/weather/NoWeather";
 import { OfflineBanner } from "@/components/weather/OfflineBanner";
-import { useWeather } from "@/hooks/useWeather";
+import { useWeather, type Weather } from "@/hooks/useWeather";
 import { describeHourly } from "@coatcheck/core/hourly/describeHourly";
 import type { Place } from "@coatcheck/core/places/place";
-import type { Metric } from "@coatcheck/core/wording/tiles";
-import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
-import { useMemo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChartSection } from "./ChartSection";
 import { useChosenHour } from "./chosenHour";
-import { HourLine } from "./HourLine";
+import { HourList } from "./HourList";
 import { MetricTabs } from "./MetricTabs";
+import { useMetric } from "./useMetric";
 
-export interface HourlyPageProps {
-	place: Place;
-	metric: Metric;
-}
-
-export function HourlyPage({ place, metric }: HourlyPageProps): ReactNode {
+export function HourlyPage({ place }: { place: Place }): ReactNode {
+	const [metric, setMetric] = useMetric();
 	const weather = useWeather(place);
 	const chosen = useChosenHour();
 	const column = useColumnStyle();
@@ -32,15 +25,11 @@ export function HourlyPage({ place, metric }: HourlyPageProps): ReactNode {
 		[data],
 	);
 	const view = useMemo(() => describe?.(metric), [describe, metric]);
-	const rows = view?.kind === "chart" ? view.rows : [];
 
 	const header = (
 		<View style={[column, styles.header]}>
 			<OfflineBanner weather={weather} />
-			<MetricTabs
-				chosen={metric}
-				onChoose={(next) => router.setParams({ metric: next })}
-			/>
+			<MetricTabs chosen={metric} onChoose={setMetric} />
 			{!view && <NoWeather weather={weather} />}
 			{view?.kind === "chart" && <ChartSection view={view} chosen={chosen} />}
 			{view?.kind === "empty" && (
@@ -58,25 +47,25 @@ export function HourlyPage({ place, metric }: HourlyPageProps): ReactNode {
 
 	return (
 		<PageFrame exit="back" title={view?.title ?? "Hourly"} caption={place.name}>
-			<FlashList
-				data={rows}
-				renderItem={({ item }) => (
-					<HourLine row={item} rows={rows} chosen={chosen} />
-				)}
-				// No row is recycled as another, so Tab and screen readers meet them in order.
-				getItemType={(_, index) => index}
-				maintainVisibleContentPosition={{ disabled: true }}
-				renderScrollComponent={ScrollArea}
-				ListHeaderComponent={header}
-				ListFooterComponent={
-					<View style={[column, styles.footer]}>
-						{data && <Attribution {...data} />}
-					</View>
-				}
+			<HourList
+				rows={view?.kind === "chart" ? view.rows : null}
+				chosen={chosen}
+				header={header}
+				footer={<Footer data={data} />}
 			/>
 		</PageFrame>
 	);
 }
+
+const Footer = memo(function Footer({
+	data,
+}: Pick<Weather, "data">): ReactNode {
+	return (
+		<View style={[useColumnStyle(), styles.footer]}>
+			{data && <Attribution {...data} />}
+		</View>
+	);
+});
 
 const styles = StyleSheet.create({
 	header: { gap: 8, paddingBottom: 8 },

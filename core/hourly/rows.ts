@@ -17,8 +17,8 @@ export function sayValue({ value, unit }: Reading): string {
 }
 
 /** The list's line under the value. */
-export function sayMeaning({ detail, advice, shortAdvice }: Reading): string {
-	return [detail, shortAdvice ?? advice].filter(Boolean).join(" · ");
+export function sayMeaning({ detail, advice }: Reading): string {
+	return [detail, advice].filter(Boolean).join(" · ");
 }
 
 /** Time, value and meaning, for a screen reader. */

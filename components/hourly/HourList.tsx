@@ -1,0 +1,51 @@
+import { ScrollArea } from "@/components/frame/ScrollArea";
+import type { HourRow } from "@coatcheck/core/hourly/rows";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import {
+	useCallback,
+	useDeferredValue,
+	type ReactElement,
+	type ReactNode,
+} from "react";
+import type { ChosenHour } from "./chosenHour";
+import { HourLine } from "./HourLine";
+
+/** Short, because a change of tab redraws every row that is drawn. */
+const DRAW_DISTANCE = 100;
+const NO_ANCHOR = { disabled: true };
+
+/** No row is recycled as another, so Tab and screen readers meet them in order. */
+const getOwnType = (_row: HourRow, index: number): number => index;
+
+interface HourListProps {
+	rows: HourRow[] | null;
+	chosen: ChosenHour;
+	header: ReactElement;
+	footer: ReactElement;
+}
+
+/** The page's scrolling body. On a change of tab, the header is drawn first. */
+export function HourList({
+	rows: wanted,
+	chosen,
+	header,
+	footer,
+}: HourListProps): ReactNode {
+	const rows = useDeferredValue(wanted);
+	const renderRow = useCallback<ListRenderItem<HourRow>>(
+		({ item }) => rows && <HourLine row={item} rows={rows} chosen={chosen} />,
+		[rows, chosen],
+	);
+	return (
+		<FlashList
+			data={rows}
+			renderItem={renderRow}
+			getItemType={getOwnType}
+			drawDistance={DRAW_DISTANCE}
+			maintainVisibleContentPosition={NO_ANCHOR}
+			renderScrollComponent={ScrollArea}
+			ListHeaderComponent={header}
+			ListFooterComponent={footer}
+		/>
+	);
+}
