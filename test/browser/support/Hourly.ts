@@ -56,6 +56,11 @@ export class Hourly {
 		return expect(this.slider).toHaveAttribute("aria-valuetext", text);
 	}
 
+	async readRows() {
+		const rows = await this.rows.allInnerTexts();
+		return rows.map((row) => row.replace(/\s+/g, " "));
+	}
+
 	/** Scrolls down the list, which draws its rows as they come near, and back up. */
 	async drawAllRows(count) {
 		await expect
