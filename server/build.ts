@@ -18,6 +18,6 @@ await build({
 	),
 	platform: "node",
 	format: "esm",
-	target: "node20",
+	target: "node20.19",
 	sourcemap: true,
 });

@@ -3,6 +3,7 @@ import { createApp } from "@coatcheck/server/app";
 import { httpSettingsSchema } from "@coatcheck/server/http/settings";
 import type { Logger } from "@coatcheck/server/logger";
 import { openDatabase } from "@coatcheck/server/openDatabase";
+import { readSettings } from "@coatcheck/server/settings";
 import { createWeatherProvider } from "@coatcheck/server/weather/createWeatherProvider";
 import type { WeatherSettings } from "@coatcheck/server/weather/settings";
 import type { RequestHandler } from "express";
@@ -29,7 +30,7 @@ export async function startRealBackend({
 	weatherSettings,
 	fetchSample,
 }: RealBackendOptions): Promise<Backend> {
-	const settings = httpSettingsSchema.parse({});
+	const settings = readSettings(httpSettingsSchema);
 	const db = await openDatabase(
 		databaseUrl,
 		logger,
