@@ -37,9 +37,16 @@ export function isGarbled(name: string): boolean {
 
 const NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 
+const SPREADSHEET_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
+
 /** Reads a decimal point or comma. */
 export function readNumber(cell: string): number | null {
-	const text = cell.normalize("NFKC").replace("−", "-").replace(",", ".");
+	if (NUMBER.test(cell)) return Number(cell);
+	const text = cell
+		.normalize("NFKC")
+		.replace("−", "-")
+		.replace(SPREADSHEET_NEGATIVE, "-$1$2")
+		.replace(",", ".");
 	return NUMBER.test(text) ? Number(text) : null;
 }
 

@@ -20,7 +20,7 @@ export type Columns = Partial<Record<Field, string>>;
 
 export interface StationFormat {
 	name: string;
-	columns: Columns;
+	columns: Columns & Record<"station" | "time" | "value", string>;
 	optionalColumns?: Columns;
 	timeMarks: "hourStart" | "hourEnd" | "moment";
 	/** Whether the publisher says that times without an offset are UTC. */

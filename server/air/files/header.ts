@@ -37,7 +37,7 @@ export function findHeader(opening: string): Header {
 	const { row, format, missing } = best;
 	if (missing.length > 0)
 		throw new Error(
-			`Line ${row.line}: the header is nearest to the ${format.name} format, but has no column ${missing.map(quote).join(" or ")}.${explainIndex(row)}`,
+			`Line ${row.line}: the header is nearest to the ${format.name} format, but has no column ${missing.map(quote).join(" or ")}.${explainIndex(row, format)}`,
 		);
 	return { ...row, format, indexes: locateColumns(row, format) };
 }
@@ -95,8 +95,9 @@ function locateColumns(row: Row, format: StationFormat): Header["indexes"] {
 	);
 }
 
-function explainIndex({ names }: Row): string {
-	return names.some((name) => /aqi|index/i.test(name))
+function explainIndex({ names }: Row, { columns }: StationFormat): string {
+	const values = findColumns(names.map(toKeyword), columns.value);
+	return values.length === 0 && names.some((name) => /aqi|index/i.test(name))
 		? " An index value can't stand in for a PM2.5 concentration."
 		: "";
 }

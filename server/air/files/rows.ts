@@ -113,7 +113,8 @@ function readStation(cells: Cells, format: StationFormat): Station | Skip {
 	const source = cells("source") ?? "";
 	const garbled = [cell, source].find(isGarbled);
 	if (garbled) return { reason: "garbledName", cell: garbled };
-	const name = cleanText(cell);
+	// A spreadsheet may write sensor 3659 as 3659.0.
+	const name = cleanText(cell).replace(/^(\d+)[.,]0+$/, "$1");
 	if (!name || name.length > MAX_TEXT_LENGTH)
 		return { reason: "badName", cell };
 	const credit = cleanText(format.credit(source).slice(0, MAX_TEXT_LENGTH));

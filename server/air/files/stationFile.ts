@@ -1,12 +1,9 @@
-import { parse, type Info } from "csv-parse";
-import { quote } from "./cells";
 import { findHeader, type Header } from "./header";
+import { checkShape, MAX_ROW_LENGTH, splitRecords } from "./records";
 import { createRowReader, type StationRow } from "./rows";
 import { describeSkipped, isFault, type Skip, type SkippedRows } from "./skips";
-import { pipeThrough, prepend, takeOpening } from "./streams";
+import { prepend, takeOpening } from "./streams";
 import { readText } from "./text";
-
-const MAX_ROW_LENGTH = 64 * 1024;
 
 export interface StationFile {
 	format: string;
@@ -47,16 +44,15 @@ async function* readRows(
 ): AsyncIterable<StationRow> {
 	const readRow = createRowReader(header, now);
 	let hasReading = false;
-	for await (const { record, info } of splitRecords(text, header)) {
-		if (record.every((cell) => !cell)) continue;
+	for await (const { cells, line } of splitRecords(text, header)) {
 		let row: StationRow | Skip;
 		try {
-			checkWidth(record, header);
-			row = readRow(record);
+			checkShape(cells, header);
+			row = readRow(cells);
 		} catch (error) {
-			throw new Error(`Line ${info.lines}: ${(error as Error).message}`);
+			throw new Error(`Line ${line}: ${(error as Error).message}`);
 		}
-		if ("reason" in row) countSkip(skipped, row, info.lines);
+		if ("reason" in row) countSkip(skipped, row, line);
 		else {
 			hasReading = true;
 			yield row;
@@ -66,42 +62,6 @@ async function* readRows(
 	const fault = skipped.find(isFault);
 	if (fault) throw new Error(`No row is usable: ${describeSkipped(fault)}.`);
 	if (skipped.length === 0) throw new Error("No rows follow the header.");
-}
-
-function splitRecords(
-	text: AsyncIterable<string>,
-	header: Header,
-): AsyncIterable<{ record: string[]; info: Info }> {
-	const parser = parse({
-		delimiter: header.separator,
-		record_delimiter: ["\r\n", "\n", "\r"],
-		from: 2,
-		info: true,
-		max_record_size: MAX_ROW_LENGTH,
-		relax_column_count: true,
-		relax_quotes: true,
-		skip_empty_lines: true,
-		trim: true,
-	});
-	return pipeThrough(text, parser);
-}
-
-/** A cell too many or too few would move values into the wrong columns. */
-function checkWidth(cells: string[], header: Header): void {
-	const { names, indexes, separator } = header;
-	const width = names.findLastIndex(Boolean) + 1;
-	const isShort = cells.length < width;
-	// Behind a column that may be empty, a spare empty cell can hide such a move.
-	const isLong =
-		cells.findLastIndex(Boolean) >= width ||
-		(cells.length > names.length && indexes.value !== width - 1);
-	if (!isShort && !isLong) return;
-	const advice = isShort
-		? "Complete or remove it, or fetch the file again if it was cut short."
-		: `Put quotes around any value that holds ${quote(separator)}.`;
-	throw new Error(
-		`${quote(cells.join(separator))} has ${isShort ? "fewer" : "more"} cells than the header's ${width}. ${advice}`,
-	);
 }
 
 function countSkip(

@@ -1,0 +1,68 @@
+import { CsvError, parse } from "csv-parse";
+import { quote } from "./cells";
+import type { Header } from "./header";
+import { pipeThrough } from "./streams";
+
+export const MAX_ROW_LENGTH = 64 * 1024;
+
+const CODE_FENCE = "```";
+
+/** The rows below the header that are not blank. */
+export async function* splitRecords(
+	text: AsyncIterable<string>,
+	header: Header,
+): AsyncIterable<{ cells: string[]; line: number }> {
+	let lastLine = header.line;
+	const parser = parse({
+		delimiter: header.separator,
+		record_delimiter: ["\r\n", "\n", "\r"],
+		from: 2,
+		max_record_size: MAX_ROW_LENGTH,
+		relax_column_count: true,
+		relax_quotes: true,
+		skip_empty_lines: true,
+		skip_records_with_empty_values: true,
+		trim: true,
+		on_record(cells, { lines }) {
+			lastLine = lines;
+			return Object.assign(cells, { line: lines });
+		},
+	});
+	try {
+		const records = pipeThrough<string[] & { line: number }>(text, parser);
+		for await (const cells of records)
+			if (cells[0] !== CODE_FENCE) yield { cells, line: cells.line };
+	} catch (cause) {
+		if (!(cause instanceof CsvError)) throw cause;
+		const isLong = cause.code === "CSV_MAX_RECORD_SIZE";
+		throw new Error(
+			`The row after line ${lastLine} ${isLong ? `is over ${MAX_ROW_LENGTH / 1024} KB, or ` : ""}has a quote that is not closed. Mend or remove it.`,
+		);
+	}
+}
+
+/** Throws where values may have moved into the wrong columns. */
+export function checkShape(cells: string[], header: Header): void {
+	const problem = findShapeProblem(cells, header);
+	if (problem)
+		throw new Error(`${quote(cells.join(header.separator))} ${problem}`);
+}
+
+function findShapeProblem(
+	cells: string[],
+	{ names, indexes, separator }: Header,
+): string | null {
+	const width = names.findLastIndex(Boolean) + 1;
+	const holdsRow = (cell: string): boolean =>
+		/[\r\n]/.test(cell) && cell.split(separator).length >= width;
+	if (cells.some(holdsRow))
+		return "has a quote that is not closed. Close or remove the quote.";
+	if (cells.length < width)
+		return `has fewer cells than the header's ${width}. Complete or remove it, or fetch the file again if it was cut short.`;
+	// Behind a column that may be empty, even an empty spare cell can hide a move.
+	const mayHideMove =
+		cells.length > names.length && indexes.value !== width - 1;
+	return mayHideMove || cells.findLastIndex(Boolean) >= width
+		? `has more cells than the header's ${width}. Put quotes around any value that holds ${quote(separator)}.`
+		: null;
+}
