@@ -12,9 +12,16 @@ import {
 import { DAY_MS, HOUR_MS } from "@coatcheck/core/time/durations";
 import { toInstant } from "@coatcheck/core/time/instant";
 import { roundTo } from "@coatcheck/core/weather/measures";
+import { LRUCache } from "lru-cache";
 import type { Reading, Station } from "./Reading";
 
 export const HISTORY_MS = DAY_MS;
+
+// Every answer names the same few hours, and writing a date is slow.
+const hourNames = new LRUCache<number, string>({
+	max: 1000,
+	memoMethod: toInstant,
+});
 
 /** What a station's readings, oldest first, say about a position at a time. */
 export function buildReport(
@@ -82,7 +89,7 @@ function listHours(hours: Map<number, Hour>, at: number): AirHour[] {
 		.map(({ start, total, count, isForecast }) => {
 			const pm25 = count === 1 ? total : roundTo(total / count, 1);
 			return {
-				time: toInstant(start),
+				time: hourNames.memo(start),
 				index: toAirLevel(pm25),
 				pm25,
 				isForecast,

@@ -26,6 +26,10 @@ export interface Download {
 	etag?: string;
 }
 
+export function isAddress(location: string): boolean {
+	return /^https?:\/\//i.test(location);
+}
+
 export async function download(
 	address: string,
 	{ signal, etag, silenceLimitMs = SILENCE_LIMIT_MS }: DownloadOptions,

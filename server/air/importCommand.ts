@@ -2,9 +2,11 @@ import { SECOND_MS } from "@coatcheck/core/time/durations";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { z } from "zod/v3";
-import { reportFailure, runCommand } from "./command";
+import { reportFailure } from "../reportFailure";
+import { runCommand } from "./command";
+import { isAddress } from "./download";
 import { describeSkipped } from "./files/skips";
-import { importFile, isAddress, type ImportReport } from "./importFile";
+import { importFile, type ImportReport } from "./importFile";
 import { encodingSchema } from "./settings";
 
 const PROGRESS_INTERVAL_MS = 2 * SECOND_MS;
@@ -29,7 +31,7 @@ function showProgress(file: string): (rowCount: number) => void {
 	return (rowCount) => {
 		if (performance.now() - shownAt < PROGRESS_INTERVAL_MS) return;
 		shownAt = performance.now();
-		console.error(`${file}: ${formatCount(rowCount)} read…`);
+		console.error(`${file}: ${formatCount(rowCount)} usable so far…`);
 	};
 }
 

@@ -1,6 +1,11 @@
 import { createReadStream } from "node:fs";
 import type { Database } from "../db/database";
-import { download, type Download, type DownloadOptions } from "./download";
+import {
+	download,
+	isAddress,
+	type Download,
+	type DownloadOptions,
+} from "./download";
 import type { SkippedRows } from "./files/skips";
 import { openStationFile } from "./files/stationFile";
 import { storeRows } from "./storeRows";
@@ -17,10 +22,6 @@ export interface ImportReport {
 	unchanged: number;
 	skipped: SkippedRows[];
 	etag?: string;
-}
-
-export function isAddress(location: string): boolean {
-	return /^https?:\/\//i.test(location);
 }
 
 function openFile(path: string, signal: AbortSignal): Download {

@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { isAddress } from "./download";
 
 function isEncoding(name: string): boolean {
 	try {
@@ -16,7 +17,7 @@ const feedSchema = z.object({
 	address: z
 		.string()
 		.refine(
-			(address) => /^https?:\/\//i.test(address) && URL.canParse(address),
+			(address) => isAddress(address) && URL.canParse(address),
 			"Expected an http or https address",
 		)
 		.refine(

@@ -4,6 +4,8 @@ import type { StationRow } from "./files/rows";
 import { lockAirTables } from "./lock";
 import { stageRows } from "./stageRows";
 
+const LARGE_IMPORT_ROWS = 10_000;
+
 export interface StoreCounts {
 	/** New or changed. */
 	stored: number;
@@ -47,6 +49,16 @@ const keepLastOfDuplicates = sql`
 	from staged join air_stations using (lat, lon, name)
 	order by id, time, is_forecast, seq desc`;
 
+// Two runs may date an hour's value at different minutes. Only the newer counts.
+const dropReplacedForecasts = sql`
+	delete from air_readings known using (
+		select station_id, date_trunc('hour', time, 'UTC') as hour, array_agg(time) as times
+		from given where is_forecast group by station_id, hour
+	) newer
+	where known.is_forecast and known.station_id = newer.station_id
+		and date_trunc('hour', known.time, 'UTC') = newer.hour
+		and known.time <> all(newer.times)`;
+
 const mergeReadings = sql`
 	insert into air_readings as known (station_id, time, pm25, is_hourly, is_forecast)
 	select * from given
@@ -71,7 +83,11 @@ export function storeRows(
 		const oldForecasts = await countRows(tx, dropOldForecasts);
 		await tx.execute(mergeStations);
 		const given = await countRows(tx, keepLastOfDuplicates);
+		await tx.execute(dropReplacedForecasts);
 		const stored = await countRows(tx, mergeReadings);
+		// Lookups would otherwise keep a plan made for the small tables until autovacuum runs.
+		if (stored >= LARGE_IMPORT_ROWS)
+			await tx.execute(sql`analyze (skip_locked) air_stations, air_readings`);
 		return {
 			stored,
 			unchanged: given - stored,

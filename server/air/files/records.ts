@@ -1,4 +1,4 @@
-import { CsvError, parse } from "csv-parse";
+import { CsvError, Parser } from "csv-parse";
 import { quote } from "./cells";
 import type { Header } from "./header";
 import { pipeThrough } from "./streams";
@@ -7,13 +7,27 @@ export const MAX_ROW_LENGTH = 64 * 1024;
 
 const CODE_FENCE = "```";
 
+interface NumberedRecord {
+	cells: string[];
+	line: number;
+}
+
+// The `info` option gives lines too, but copies a dozen counters for every row.
+class NumberingParser extends Parser {
+	lastLine?: number;
+
+	override push(cells: string[] | null): boolean {
+		this.lastLine = this.info.lines;
+		return super.push(cells && { cells, line: this.lastLine });
+	}
+}
+
 /** The rows below the header that are not blank. */
 export async function* splitRecords(
 	text: AsyncIterable<string>,
 	header: Header,
-): AsyncIterable<{ cells: string[]; line: number }> {
-	let lastLine = header.line;
-	const parser = parse({
+): AsyncIterable<NumberedRecord> {
+	const parser = new NumberingParser({
 		delimiter: header.separator,
 		record_delimiter: ["\r\n", "\n", "\r"],
 		from: 2,
@@ -23,20 +37,15 @@ export async function* splitRecords(
 		skip_empty_lines: true,
 		skip_records_with_empty_values: true,
 		trim: true,
-		on_record(cells, { lines }) {
-			lastLine = lines;
-			return Object.assign(cells, { line: lines });
-		},
 	});
 	try {
-		const records = pipeThrough<string[] & { line: number }>(text, parser);
-		for await (const cells of records)
-			if (cells[0] !== CODE_FENCE) yield { cells, line: cells.line };
+		for await (const record of pipeThrough<NumberedRecord>(text, parser))
+			if (record.cells[0] !== CODE_FENCE) yield record;
 	} catch (cause) {
 		if (!(cause instanceof CsvError)) throw cause;
 		const isLong = cause.code === "CSV_MAX_RECORD_SIZE";
 		throw new Error(
-			`The row after line ${lastLine} ${isLong ? `is over ${MAX_ROW_LENGTH / 1024} KB, or ` : ""}has a quote that is not closed. Mend or remove it.`,
+			`The row after line ${parser.lastLine ?? header.line} ${isLong ? `is over ${MAX_ROW_LENGTH / 1024} KB, or ` : ""}has a quote that is not closed. Mend or remove it.`,
 		);
 	}
 }
