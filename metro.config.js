@@ -1,8 +1,9 @@
 const { createMetroConfig } = require("./metro.base.config");
+const { readApiUrl } = require("./scripts/readApiUrl");
 
 const config = createMetroConfig(__dirname);
 
 // The address is written into cached modules, whose keys know nothing of it.
-config.cacheVersion += process.env.EXPO_PUBLIC_API_URL;
+config.cacheVersion += readApiUrl();
 
 module.exports = config;
