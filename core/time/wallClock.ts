@@ -2,11 +2,14 @@ import { z } from "zod/v3";
 
 export interface WallClock {
 	/** yyyy-MM-dd, so dates compare as text. */
-	date: string;
-	hour: number;
-	minute: number;
+	readonly date: string;
+	readonly hour: number;
+	readonly minute: number;
 }
 
+// Intl is slow, and rules ask about the same few dozen hours again and again.
+const MAX_RECENT_READINGS = 4096;
+const recentReadings = new Map<string, WallClock>();
 const readers = new Map<string, Intl.DateTimeFormat>();
 
 function getReader(timeZone: string): Intl.DateTimeFormat {
@@ -33,14 +36,21 @@ function getReader(timeZone: string): Intl.DateTimeFormat {
  * this direction, and is an hour out when that zone skips the same wall time.
  */
 export function readWallClock(time: number, timeZone: string): WallClock {
+	const key = `${time} ${timeZone}`;
+	const known = recentReadings.get(key);
+	if (known) return known;
+
 	const [month, day, year, hour, minute] = getReader(timeZone)
 		.format(time)
 		.split(/\D+/);
-	return {
+	const reading = {
 		date: `${year}-${month}-${day}`,
 		hour: Number(hour),
 		minute: Number(minute),
 	};
+	if (recentReadings.size >= MAX_RECENT_READINGS) recentReadings.clear();
+	recentReadings.set(key, reading);
+	return reading;
 }
 
 function isTimeZone(name: string): boolean {

@@ -108,9 +108,10 @@ export function buildOutlook(
 
 function toHour({ start, conditions, air }: Row): Hour {
 	return {
-		...conditions,
 		start,
 		end: start + HOUR_MS,
+		// Not first: V8 would give every hour a shape of its own, and slow every rule.
+		...conditions,
 		aqi: air?.index ?? null,
 		pm25: air?.pm25 ?? null,
 	};
