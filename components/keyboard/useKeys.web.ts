@@ -30,6 +30,7 @@ function isEditing({ target, key }: KeyboardEvent): boolean {
 	if (key === "ArrowLeft") return target.selectionEnd !== 0;
 	if (key === "ArrowRight")
 		return target.selectionStart !== target.value.length;
+	if (key in ARROWS) return target.getAttribute("role") === "spinbutton";
 	return key === "Backspace";
 }
 

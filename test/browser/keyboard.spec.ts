@@ -56,6 +56,10 @@ for (const viewport of [{ width: 390, height: 844 }, TV]) {
 			["/privacy", "Apple"],
 			["/hourly/rain", "Humidity"],
 			["/forecast", "Today"],
+			["/places", "Rome"],
+			["/switch-place", "Rome"],
+			["/settings/notifications", "Quiet hours"],
+			["/settings/delete", /first opened|first.launch/],
 		]) {
 			await app.goTo(path);
 			await expect(app.text(text)).toBeVisible();
