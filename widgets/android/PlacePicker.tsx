@@ -2,7 +2,7 @@ import { Page } from "@/components/frame/Page";
 import { Choice } from "@/components/ui/Choice";
 import { loadFonts } from "@/components/ui/fonts";
 import { Label } from "@/components/ui/Label";
-import { ThemeProvider } from "@/components/ui/theme";
+import { ThemeProvider, useTheme } from "@/components/ui/theme";
 import type { Services } from "@/services/Services";
 import { mayUse } from "@coatcheck/core/plus/gate";
 import {
@@ -10,6 +10,7 @@ import {
 	getWidgetAccess,
 	listWidgetChoices,
 } from "@coatcheck/core/widgets/facts";
+import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { WidgetConfigurationScreenProps } from "react-native-android-widget";
@@ -40,6 +41,7 @@ export function PlacePicker(props: PlacePickerProps): ReactNode {
 }
 
 function Choices({ services, ...widget }: PlacePickerProps): ReactNode {
+	const { isDark } = useTheme();
 	const facts = readWidgetFacts();
 	const now = services.now();
 	const choices = listWidgetChoices(facts, now);
@@ -52,6 +54,7 @@ function Choices({ services, ...widget }: PlacePickerProps): ReactNode {
 			exit="close"
 			onExit={() => widget.setResult("cancel")}
 		>
+			<StatusBar style={isDark ? "light" : "dark"} />
 			<View role="radiogroup" aria-label="Widget place" style={styles.choices}>
 				{choices.map(({ id, name }) => (
 					<Choice
