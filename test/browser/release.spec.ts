@@ -149,8 +149,12 @@ test("the web release opens offline at any address, with its fonts and last fore
 	await app.tab("Home").click();
 	await expect(app.card("Outfit")).toBeVisible();
 	await expect(app.text(/^Updated .+, offline$/)).toBeVisible();
+	const count = (ending) =>
+		files.filter((file) => file.url().endsWith(ending)).length;
+	// The lazy screens' scripts follow the first.
+	await expect.poll(() => count(".js")).toBeGreaterThan(1);
+	expect(count(".ttf")).toBe(3);
 	expect(files.filter((file) => !file.fromServiceWorker())).toEqual([]);
-	expect(files.filter((file) => file.url().endsWith(".ttf"))).toHaveLength(3);
 });
 
 test("the web release says that Plus is sold in the phone app", async ({
