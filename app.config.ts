@@ -33,7 +33,6 @@ const MEDIUM_WIDGET = {
 export default function completeConfig({
 	config,
 }: ConfigContext): Partial<ExpoConfig> {
-	checkApiUrl(process.env.EXPO_PUBLIC_API_URL);
 	return {
 		...config,
 		ios: {
@@ -55,16 +54,4 @@ export default function completeConfig({
 			],
 		],
 	};
-}
-
-/** Requests carry the install's only secret, so plain HTTP is for this machine alone. */
-function checkApiUrl(address: string = ""): void {
-	const url = URL.canParse(address) ? new URL(address) : null;
-	const isLocal =
-		url?.protocol === "http:" &&
-		/^(127\.0\.0\.1|(.+\.)?localhost)$/.test(url.hostname);
-	if (url?.protocol === "https:" || isLocal) return;
-	throw new Error(
-		`EXPO_PUBLIC_API_URL is ${address ? `"${address}"` : "not set"}. A release needs your server's HTTPS address, such as https://api.example.com, in .env or the environment. To try the app without a server, run "npm run dev".`,
-	);
 }

@@ -43,9 +43,10 @@ beforeAll(async () => {
 		"junction",
 	);
 	fs.writeFileSync(join(project, "google-services.json"), "{}");
+	fs.writeFileSync(join(project, ".env"), "APPLE_TEAM_ID=ABCDE12345");
 	await runExpo(project, ["prebuild", "--no-install"], {
-		EXPO_PUBLIC_API_URL: "https://api.example.com",
-		APPLE_TEAM_ID: "ABCDE12345",
+		EXPO_NO_DOTENV: "0",
+		APPLE_TEAM_ID: undefined,
 	});
 });
 afterAll(() => fs.rmSync(project, { recursive: true }));
@@ -56,7 +57,9 @@ it.each([
 	["http://api.example.com", "needs your server's HTTPS address"],
 ])("refuses to build with the address %j", async (address, message) => {
 	await expect(
-		runExpo(project, ["export"], { EXPO_PUBLIC_API_URL: address }),
+		runExpo(".", ["export", "--output-dir", ".expo/refused"], {
+			EXPO_PUBLIC_API_URL: address,
+		}),
 	).rejects.toThrow(message);
 });
 
