@@ -1,31 +1,25 @@
 import { weatherQuerySchema } from "@coatcheck/core/api/lookups";
 import type { Snapshot } from "@coatcheck/core/weather/snapshot";
-import { Router, type RequestHandler, type Response } from "express";
+import type { RequestHandler, Response } from "express";
 import { gzipSync } from "node:zlib";
 import { parseInput } from "../http/errors";
+import type { RateLimit } from "../http/rateLimits";
 import type { WeatherProvider } from "./WeatherProvider";
 
 /** A snapshot is encoded once for all its callers, and its bytes go when it does. */
 const plainBodies = new WeakMap<Snapshot, Buffer>();
 const gzipBodies = new WeakMap<Snapshot, Buffer>();
 
-/** Only requests that the cache can't answer pass through `limitMisses`. */
-export function weatherRoutes(
+export function answerWeather(
 	weather: WeatherProvider,
-	limitMisses: RequestHandler,
-): Router {
-	const sendCached: RequestHandler = ({ query }, response, next) => {
-		const snapshot = weather.findCached(parseInput(weatherQuerySchema, query));
-		if (snapshot) sendSnapshot(response, snapshot);
-		else next();
+	limitMisses: RateLimit,
+): RequestHandler {
+	return async (request, response) => {
+		const query = parseInput(weatherQuerySchema, request.query);
+		const cached = weather.findCached(query);
+		if (!cached) limitMisses(request, response);
+		sendSnapshot(response, cached ?? (await weather.getSnapshot(query)));
 	};
-	const sendFresh: RequestHandler = async ({ query }, response) => {
-		const snapshot = await weather.getSnapshot(
-			parseInput(weatherQuerySchema, query),
-		);
-		sendSnapshot(response, snapshot);
-	};
-	return Router().get("/weather", sendCached, limitMisses, sendFresh);
 }
 
 function sendSnapshot(response: Response, snapshot: Snapshot): void {
