@@ -17,9 +17,10 @@ export function toCacheKey(query: WeatherQuery): string {
 export function cacheWeather(
 	getSnapshot: GetSnapshot,
 	now: () => number,
+	maxPlaces = MAX_PLACES,
 ): WeatherProvider {
 	const cache = new LRUCache<string, Snapshot, WeatherQuery>({
-		max: MAX_PLACES,
+		max: maxPlaces,
 		ttl: KEEP_MS,
 		ttlAutopurge: true,
 		ttlResolution: 0,

@@ -16,6 +16,7 @@ interface WeatherServices {
 export function createWeatherProvider(
 	{ weatherKit, WEATHERKIT_DAILY_BUDGET }: WeatherSettings,
 	{ db, logger, now }: WeatherServices,
+	cachedPlaces?: number,
 ): WeatherProvider {
 	if (!weatherKit)
 		logger.warn("WeatherKit has no credentials, so there is no weather");
@@ -24,5 +25,5 @@ export function createWeatherProvider(
 		weatherKit && (await budget.spend(now()))
 			? fetchWeatherKit(weatherKit, query, now())
 			: refuseWeather();
-	return cacheWeather(guardUpstream(getSnapshot, logger), now);
+	return cacheWeather(guardUpstream(getSnapshot, logger), now, cachedPlaces);
 }

@@ -9,7 +9,7 @@ import {
 	FORECAST_HOURS,
 	type Snapshot,
 } from "@coatcheck/core/weather/snapshot";
-import { importPKCS8, SignJWT } from "jose";
+import { importPKCS8, SignJWT, type CryptoKey } from "jose";
 
 /** Leaves time for our refusal to reach the app before it gives up. */
 export const WEATHERKIT_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2 * SECOND_MS;
@@ -76,8 +76,12 @@ function listParameters(
 	});
 }
 
+const signingKeys = new WeakMap<WeatherKitAccess, Promise<CryptoKey>>();
+
 async function signToken(access: WeatherKitAccess): Promise<string> {
 	const { key, keyId, teamId, serviceId } = access;
+	const signingKey = signingKeys.get(access) ?? importPKCS8(key, "ES256");
+	signingKeys.set(access, signingKey);
 	// Backdated, as Apple refuses a token from a clock that runs ahead of its own.
 	return new SignJWT({ iss: teamId, sub: serviceId })
 		.setProtectedHeader({
@@ -87,5 +91,5 @@ async function signToken(access: WeatherKitAccess): Promise<string> {
 		})
 		.setIssuedAt("5 minutes ago")
 		.setExpirationTime("30 minutes")
-		.sign(await importPKCS8(key, "ES256"));
+		.sign(await signingKey);
 }
