@@ -129,6 +129,12 @@ describe("a forecast", () => {
 		]);
 	});
 
+	test("stays one through repeated imports within its hour", async () => {
+		const halfHourly = ownFile({ hours: 3 }, { hours: 3.5 });
+		for (const hours of [0, 3.1, 3.2]) await store(halfHourly, hours);
+		expect((await lookUp(3.2)).pm25).toBe(10);
+	});
+
 	test("gives way to a measurement of its hour and to a newer forecast", async () => {
 		await store(ownFile({ hours: 2, pm25: 20 }, { hours: 6, pm25: 30 }), 2);
 		expect((await lookUp(2)).pm25).toBe(20);

@@ -14,6 +14,18 @@ export interface StoreCounts {
 	oldForecasts: number;
 }
 
+// Two runs may date an hour's value at different minutes. Only the newer counts.
+const dropReplacedForecasts = sql`
+	delete from air_readings known using (
+		select id, date_trunc('hour', time, 'UTC') as hour, array_agg(time) as times
+		from staged join air_stations using (lat, lon, name)
+		where exists (select from staged where is_forecast)
+		group by id, hour having bool_or(is_forecast)
+	) newer
+	where known.is_forecast and known.station_id = newer.id
+		and date_trunc('hour', known.time, 'UTC') = newer.hour
+		and known.time <> all(newer.times)`;
+
 // Without this, importing a file again later would turn its forecast into measurements.
 const dropOldForecasts = sql`
 	delete from staged using air_stations station, air_readings known
@@ -49,16 +61,6 @@ const keepLastOfDuplicates = sql`
 	from staged join air_stations using (lat, lon, name)
 	order by id, time, is_forecast, seq desc`;
 
-// Two runs may date an hour's value at different minutes. Only the newer counts.
-const dropReplacedForecasts = sql`
-	delete from air_readings known using (
-		select station_id, date_trunc('hour', time, 'UTC') as hour, array_agg(time) as times
-		from given where is_forecast group by station_id, hour
-	) newer
-	where known.is_forecast and known.station_id = newer.station_id
-		and date_trunc('hour', known.time, 'UTC') = newer.hour
-		and known.time <> all(newer.times)`;
-
 const mergeReadings = sql`
 	insert into air_readings as known (station_id, time, pm25, is_hourly, is_forecast)
 	select * from given
@@ -80,10 +82,10 @@ export function storeRows(
 		// Staging takes no lock, so a slow download holds up no other import.
 		const staged = await stageRows(tx, rows, onProgress);
 		await lockAirTables(tx);
+		await tx.execute(dropReplacedForecasts);
 		const oldForecasts = await countRows(tx, dropOldForecasts);
 		await tx.execute(mergeStations);
 		const given = await countRows(tx, keepLastOfDuplicates);
-		await tx.execute(dropReplacedForecasts);
 		const stored = await countRows(tx, mergeReadings);
 		// Lookups would otherwise keep a plan made for the small tables until autovacuum runs.
 		if (stored >= LARGE_IMPORT_ROWS)
