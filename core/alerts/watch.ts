@@ -53,8 +53,8 @@ export function planWatch(
 	const alertable = subscriber.pushToken
 		? getAlertablePlaces(access, subscriber.places)
 		: [];
-	const { dueAt, baseline, ...memory } = place.watch;
-	const watch: Watch = { ...memory, dueAt: {} };
+	const { dueAt, digests, baseline, lastChangeAt } = place.watch;
+	const watch: Watch = { dueAt: {}, digests, lastChangeAt };
 
 	if (isWanted(place, alertable, "summariesEnabled")) {
 		const plan = (time: string, planned: number | undefined): number =>

@@ -55,17 +55,17 @@ export async function servePlace(turn: Turn): Promise<Served> {
 	if (!alert) return moveOn(turn, decided);
 
 	const { title, body, collapseId, expiresAt, isSilent } = alert;
-	const address = { token: install.pushToken, placeId: place.id };
+	const token = install.pushToken;
 	const outcome = await courier(
-		{ ...address, title, body, collapseId, expiresAt, isSilent },
+		{ token, placeId: place.id, title, body, collapseId, expiresAt, isSilent },
 		{ attempt, sendUntil },
 	);
 	if (outcome.kind === "retry")
-		return { ...putOff(turn, place, outcome.waitMs), outcome };
+		return { outcome, ...putOff(turn, place, outcome.waitMs) };
 	if (outcome.kind === "sent")
-		return { ...moveOn(turn, decided), outcome, alert };
+		return { outcome, alert, ...moveOn(turn, decided) };
 	const unsent = { ...place, watch: tickOff(place.watch, type) };
-	return { ...moveOn(turn, unsent), outcome };
+	return { outcome, ...moveOn(turn, unsent) };
 }
 
 function moveOn(

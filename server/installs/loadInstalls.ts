@@ -22,7 +22,7 @@ export async function loadInstalls(
 		.from(installs)
 		.where(isAnyOf(installs.id, ids));
 	const byId = new Map<string, StoredInstall>(
-		rows.map((install) => [install.id, { ...install, places: [] }]),
+		rows.map((install) => [install.id, { places: [], ...install }]),
 	);
 	const placeRows = await db
 		.select()

@@ -1,5 +1,6 @@
 import { getNextDueTime, planWatch } from "@coatcheck/core/alerts/watch";
 import { installs, places } from "@coatcheck/server/installs/schema";
+import { getTableColumns, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { makeSubscriber } from "./subscriber";
 
@@ -18,8 +19,10 @@ export async function seedInstalls(db, { count, now, vary = () => ({}) }) {
 				...vary(start + offset),
 			}),
 		);
-		await db.insert(installs).values(rows);
-		await db.insert(places).values(
+		await insertAll(db, installs, rows);
+		await insertAll(
+			db,
+			places,
 			rows.flatMap((install) =>
 				install.places.map((place) => {
 					const watch = planWatch(install, place, now);
@@ -29,4 +32,20 @@ export async function seedInstalls(db, { count, now, vary = () => ({}) }) {
 			),
 		);
 	}
+}
+
+// As one parameter: building a statement with one per value takes far longer than running it.
+function insertAll(db, table, rows) {
+	const columns = Object.entries(getTableColumns(table));
+	const records = rows.map((row) =>
+		Object.fromEntries(
+			columns.map(([key, column]) => {
+				const value = row[key] ?? column.default;
+				const isTime = value && column.dataType === "custom";
+				return [column.name, isTime ? new Date(value) : value];
+			}),
+		),
+	);
+	return db.execute(sql`insert into ${table}
+		select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`);
 }
