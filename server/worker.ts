@@ -3,6 +3,7 @@ import { prepareAirLookup } from "./air/lookup";
 import { airSettingsSchema } from "./air/settings";
 import { createAirJobs } from "./air/tasks";
 import { createAlertJobs } from "./alerts/jobs";
+import { createWorkerWeather } from "./alerts/workerWeather";
 import { createStoreCheck } from "./billing/createStoreCheck";
 import { billingSettingsSchema } from "./billing/settings";
 import { connectDatabase } from "./db/database";
@@ -13,11 +14,7 @@ import { createPushSenders } from "./push/createPushSenders";
 import { pushSettingsSchema } from "./push/settings";
 import { reportFailure } from "./reportFailure";
 import { baseSettingsSchema, loadEnvFile, readSettings } from "./settings";
-import { createWeatherProvider } from "./weather/createWeatherProvider";
 import { weatherSettingsSchema } from "./weather/settings";
-
-/** The day's last WeatherKit calls are kept for people who open the app. */
-const BUDGET_SHARE = 0.8;
 
 const settingsSchema = baseSettingsSchema
 	.and(weatherSettingsSchema)
@@ -37,11 +34,6 @@ async function main(): Promise<void> {
 	await migrateDatabase(db);
 
 	const basics = { db, logger, now: Date.now };
-	const budget = Math.ceil(settings.WEATHERKIT_DAILY_BUDGET * BUDGET_SHARE);
-	const { getSnapshot } = createWeatherProvider(
-		{ ...settings, WEATHERKIT_DAILY_BUDGET: budget },
-		basics,
-	);
 	const senders = createPushSenders(settings);
 	for (const service of ["apns", "fcm", "appStore", "playStore"] as const) {
 		if (!settings[service])
@@ -59,7 +51,7 @@ async function main(): Promise<void> {
 		...createAlertJobs({
 			...basics,
 			senders,
-			getSnapshot,
+			getSnapshot: createWorkerWeather(settings, basics),
 			findAir: prepareAirLookup(db),
 			storeCheck: createStoreCheck(settings),
 		}),

@@ -1,11 +1,11 @@
 import { toInstant } from "@coatcheck/core/time/instant";
 import { prepareAirLookup } from "@coatcheck/server/air/lookup";
 import { createAlertJobs } from "@coatcheck/server/alerts/jobs";
+import { createWorkerWeather } from "@coatcheck/server/alerts/workerWeather";
 import { connectDatabase } from "@coatcheck/server/db/database";
 import { startWorker } from "@coatcheck/server/jobs/startWorker";
 import { createLogger } from "@coatcheck/server/logger";
 import { createApnsSender } from "@coatcheck/server/push/apnsSender";
-import { createWeatherProvider } from "@coatcheck/server/weather/createWeatherProvider";
 import { connectToFcm } from "./fcmServer";
 import { makeSnapshot } from "./weather";
 
@@ -33,7 +33,7 @@ process.once(
 			},
 			findAir: prepareAirLookup(db),
 			getSnapshot: weatherKit
-				? createWeatherProvider(settings, basics).getSnapshot
+				? createWorkerWeather(settings, basics)
 				: async () => makeSnapshot({ at: toInstant(time) }),
 		});
 		await startWorker(basics, jobs);
