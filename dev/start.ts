@@ -1,4 +1,5 @@
 import { timeZoneSchema } from "@coatcheck/core/time/wallClock";
+import { reportFailure } from "@coatcheck/server/reportFailure";
 import {
 	baseSettingsSchema,
 	loadEnvFile,
@@ -10,7 +11,6 @@ import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { z } from "zod/v3";
 import { startDevBackend } from "./backend/startDevBackend";
-import { reportFailure } from "./commandLine";
 import { DEV_API_PORT } from "./scenarios";
 import { readRecording } from "./weather/recording";
 

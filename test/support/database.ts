@@ -44,7 +44,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
 	return database;
 }
 
-async function administer(statement: string) {
+export async function administer(statement: string) {
 	const client = new Client(SERVER_URL);
 	await client.connect().catch((error) => {
 		const advice = `These tests need PostgreSQL at ${new URL(SERVER_URL).host} (${error.message || error.code}): start it, or set DATABASE_URL.`;
