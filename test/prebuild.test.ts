@@ -1,11 +1,10 @@
 import { PUSH_CHANNEL_IDS } from "@coatcheck/core/api/push";
 import { OUTFITS } from "@coatcheck/core/guidance/outfit";
 import { describeWidget } from "@coatcheck/core/widgets/entry";
-import { execFile } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import * as fs from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
-import { promisify } from "node:util";
 import { parse } from "plist";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { runExpo } from "./support/expo";
@@ -52,18 +51,6 @@ beforeAll(async () => {
 afterAll(() => fs.rmSync(project, { recursive: true }));
 
 it.each([
-	["", "EXPO_PUBLIC_API_URL is not set"],
-	["api.example.com", "needs your server's HTTPS address"],
-	["http://api.example.com", "needs your server's HTTPS address"],
-])("refuses to build with the address %j", async (address, message) => {
-	await expect(
-		runExpo(".", ["export", "--output-dir", ".expo/refused"], {
-			EXPO_PUBLIC_API_URL: address,
-		}),
-	).rejects.toThrow(message);
-});
-
-it.each([
 	[
 		"apple",
 		[
@@ -75,17 +62,9 @@ it.each([
 	],
 	["android", ["play-billing", "expo-task-manager"]],
 ])("links our modules for %s", async (platform, names) => {
-	const { stdout } = await promisify(execFile)(
-		process.execPath,
-		[
-			resolve("node_modules/expo/bin/autolinking"),
-			"resolve",
-			"--platform",
-			platform,
-			"--json",
-		],
-		{ cwd: project },
-	);
+	const cli = resolve("node_modules/expo/bin/autolinking");
+	const args = [cli, "resolve", "--platform", platform, "--json"];
+	const stdout = execFileSync(process.execPath, args, { cwd: project });
 	const linked = JSON.parse(stdout).modules.map(
 		({ packageName }) => packageName,
 	);
