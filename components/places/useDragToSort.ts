@@ -57,12 +57,10 @@ export function useSortableRow(
 	const gesture = Gesture.Pan()
 		.activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
 		.activeCursor("grabbing")
-		.onStart(() => {
-			wasDragged.set(true);
-			scheduleOnRN(feelPress);
-		})
+		.onStart(() => scheduleOnRN(feelPress))
 		.onUpdate((event) => drag.set({ from: index, offset: event.translationY }))
 		.onEnd(({ translationY: offset }, isDropped) => {
+			wasDragged.set(true);
 			const to = findDropIndex(listHeights(), { from: index, offset });
 			if (!isDropped || to === index) return drag.set(null);
 			scheduleOnRN(feelTick);

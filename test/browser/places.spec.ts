@@ -3,6 +3,7 @@ import {
 	findToggle,
 	makePlaces,
 	readLastSent,
+	waitForHandles,
 	withPlaces,
 } from "./support/places";
 
@@ -17,6 +18,7 @@ test("Plus lists the current location, then each saved place with its time and w
 	app,
 }) => {
 	await app.open(withPlaces(makePlaces("Tokyo", "Seville"), { path }));
+	await waitForHandles(app);
 	await expect(app.text("2 of 4 saved")).toBeVisible();
 	await expect(app.row("Bristol")).toContainText(
 		"Current location · 21° · Light layer",
@@ -68,6 +70,7 @@ test("a removed place can be put back as it was", async ({ app }) => {
 	const saved = makePlaces("Tokyo", "Seville", "Rome");
 	saved[1].alertsEnabled = false;
 	await app.open(withPlaces(saved, { path }));
+	await waitForHandles(app);
 	await app.button("Remove Seville").click();
 	await expect(app.row("Seville")).toHaveCount(0);
 	await expect
@@ -174,6 +177,7 @@ test("a long name fits a small light screen", async ({ app, page }) => {
 	const saved = makePlaces("Cardiff", "Tokyo");
 	const name = (saved[0].name = "Llanfairpwllgwyngyllgogerychwyrndrobwll");
 	await app.open(withPlaces(saved, { path }));
+	await waitForHandles(app);
 	for (const control of [
 		app.row(name),
 		app.button(`Sort ${name}`),
@@ -182,4 +186,37 @@ test("a long name fits a small light screen", async ({ app, page }) => {
 		await expect(control).toBeInViewport({ ratio: 1 });
 	}
 	await app.expectAccessible();
+});
+
+test("Places and Notifications open offline, and changes wait for the network", async ({
+	app,
+	page,
+	context,
+}) => {
+	const preloads = ["PlusPlaces", "NotificationsForm"].map((name) =>
+		page.waitForEvent("requestfinished", (request) =>
+			request.url().includes(name),
+		),
+	);
+	await app.open(withPlaces(makePlaces("Tokyo", "Rome")));
+	await expect(app.card("Outfit")).toBeVisible();
+	await Promise.all(preloads);
+	await context.setOffline(true);
+
+	await app.tab("Places").click();
+	await expect(app.row("Rome")).toContainText(/Italy · 09:1\d$/);
+	await waitForHandles(app);
+	await app.button("Remove Tokyo").click();
+	await app.tab("Settings").click();
+	await app.row("Notifications").click();
+	await expect(findToggle(app, "Change alerts")).toBeChecked();
+
+	const sent = page.waitForResponse((response) =>
+		response.url().endsWith("/places"),
+	);
+	await context.setOffline(false);
+	expect((await sent).request().postDataJSON()).toMatchObject([
+		{ name: "Bristol" },
+		{ name: "Rome" },
+	]);
 });

@@ -1,10 +1,16 @@
 import { expect, test } from "./support/fixtures";
-import { makePlaces, readLastSent, withPlaces } from "./support/places";
+import {
+	makePlaces,
+	readLastSent,
+	waitForHandles,
+	withPlaces,
+} from "./support/places";
 
 test.beforeEach(async ({ app }) => {
 	const saved = makePlaces("Tokyo", "Seville", "Rome");
 	await app.open(withPlaces(saved, { path: "/places" }));
 	await expect(app.row("Bristol")).toBeVisible();
+	await waitForHandles(app);
 });
 
 async function findCentre(locator) {

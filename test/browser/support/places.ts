@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { makePlace } from "../../support/places";
 
 export const makePlaces = (...names) =>
@@ -25,3 +26,12 @@ export const findToggle = (app, name) =>
 
 export const findTimeField = (app, name) =>
 	app.page.getByRole("textbox", { name, exact: true });
+
+/** Two or more saved places are drawn plain first, and then again to take drags. */
+export const waitForHandles = (app) =>
+	expect(
+		app
+			.button(/^Sort /)
+			.last()
+			.locator(".."),
+	).toHaveCSS("touch-action", "none");
