@@ -15,6 +15,11 @@ interface LeaveGuard {
 	leave(): void;
 }
 
+/** A browser has changed its address by the time that we hear of it. */
+function isBrowserBack({ type }: NavigationAction): boolean {
+	return Platform.OS === "web" && type === "RESET";
+}
+
 /** Holds a screen while it has unsaved changes, whichever way it is left. */
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
 	const navigation = useNavigation();
@@ -25,13 +30,14 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
 	usePreventRemove(isGuarding, ({ data: { action } }) => {
 		// A widget's link lies on top of us, and would hide the question.
 		if (!navigation.isFocused()) router.back();
+		if (isBrowserBack(action)) window.history.forward();
 		// Back from the question is an answer too.
 		setHeld(held ? null : action);
 	});
 
 	useEffect(() => {
 		if (!isLeaving) return;
-		if (held) navigation.dispatch(held);
+		if (held && !isBrowserBack(held)) navigation.dispatch(held);
 		else goBack();
 	}, [isLeaving, held, navigation]);
 

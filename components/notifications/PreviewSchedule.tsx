@@ -23,7 +23,7 @@ export function PreviewSchedule(): ReactNode {
 		<Touchable
 			key={label}
 			role="button"
-			label={`${label}: ${value}. Change with Plus`}
+			label={`${label}: ${value}. Plus can change this`}
 			onPress={openPaywall}
 			style={styles.row}
 		>

@@ -63,15 +63,18 @@ function QuietHours({ disabled }: FieldsProps): ReactNode {
 
 	return (
 		<>
-			<Toggle
-				label={FIELD_LABELS.quietHours}
-				isOn={isOn}
-				disabled={disabled}
-				onChange={handleToggle}
-			/>
+			{/* No wider than its words, so that the down arrow leads to From. */}
+			<View style={styles.row}>
+				<Toggle
+					label={FIELD_LABELS.quietHours}
+					isOn={isOn}
+					disabled={disabled}
+					onChange={handleToggle}
+				/>
+			</View>
 			{isOn && (
 				<View role="group" aria-label={FIELD_LABELS.quietHours}>
-					<View style={styles.pair}>
+					<View style={styles.row}>
 						{QUIET_FIELDS.map((name) => (
 							<TimeField key={name} name={name} disabled={disabled} />
 						))}
@@ -108,5 +111,5 @@ function TimeField({ name, disabled }: TimeFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	pair: { flexDirection: "row", flexWrap: "wrap", gap: 22 },
+	row: { flexDirection: "row", flexWrap: "wrap", gap: 22 },
 });

@@ -78,6 +78,7 @@ export function TimeInput({
 		<View aria-disabled={disabled} style={disabled && styles.dimmed}>
 			<Label tone="grey">{label}</Label>
 			<TextInput
+				role={mode === "stepping" ? "spinbutton" : undefined}
 				aria-label={label}
 				aria-invalid={errorId !== undefined}
 				aria-describedby={errorId}
