@@ -5,6 +5,7 @@ import { getWeatherKey } from "@/queries/weather";
 import type { ReceivedPush } from "@/services/PushChannel";
 import { useInstall } from "@/stores/install";
 import { listPlaces, usePlaces } from "@/stores/places";
+import { usePushChoices } from "@/stores/push";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useIsInForeground, useIsOnline } from "./useDeviceSignals";
@@ -16,11 +17,12 @@ export function usePushChannel(): void {
 	const isOnboarded = useInstall((install) => install.isOnboarded);
 	const isActive = useIsInForeground() && isOnboarded;
 	const isOnline = useIsOnline();
+	const isDeclined = usePushChoices((choices) => choices.isDeclined);
 
 	// Permission changes while we are away, and a token needs the network.
 	useEffect(() => {
 		if (isActive) void checkPush(push);
-	}, [push, isActive, isOnline]);
+	}, [push, isActive, isOnline, isDeclined]);
 	useEffect(() => push.onTokenChange(keepToken), [push]);
 	useEffect(() => push.onReceive(outdateWeather), [push]);
 	useEffect(

@@ -7,10 +7,12 @@ import { useOutbox } from "@/stores/outbox";
 import { usePlaces } from "@/stores/places";
 import { usePushChoices } from "@/stores/push";
 import { useNotificationPrefs, useSettings } from "@/stores/settings";
+import { flushWrites } from "@/sync/writeQueue";
 import type { StoreApi } from "zustand";
 
 /** Only the first-launch date and the store's purchase remain. */
-export async function deleteAllData({ identity }: Services): Promise<void> {
+export async function deleteAllData(services: Services): Promise<void> {
+	const { identity } = services;
 	const installId = await identity.getInstallId();
 	// Queued first, so that the server's copy goes even if the app dies midway.
 	useOutbox.setState(({ deletions }) => ({
@@ -28,6 +30,10 @@ export async function deleteAllData({ identity }: Services): Promise<void> {
 	reset(useLocationStatus);
 	queryClient.clear();
 	await renewal;
+	// A write that was under way notes its body when it ends.
+	void flushWrites(services).then(() => {
+		if (!useInstall.getState().isOnboarded) useOutbox.setState({ settled: {} });
+	});
 }
 
 function reset<State>(store: StoreApi<State>): void {
