@@ -50,18 +50,25 @@ export function createTownSearch(
 		.prepare("search_towns");
 
 	const all = selectMatches().as("matches");
+	// With a plain join, the planner may match all names again for each town in the area.
+	const town = db
+		.select()
+		.from(towns)
+		.where(eq(towns.id, all.townId))
+		.limit(1)
+		.as("town");
 	const hasAll = (patterns: string) =>
-		sql`${towns.areaWords} like all(${sql.placeholder(patterns)})`;
+		sql`${town.areaWords} like all(${sql.placeholder(patterns)})`;
+	const { name, region, country, lat, lon, timeZone } = town;
 	const searchArea = db
-		.select(getTableColumns(towns))
+		.select({ name, region, country, lat, lon, timeZone })
 		.from(all)
-		.innerJoin(towns, eq(towns.id, all.townId))
-		.where(hasAll("wordStarts"))
+		.innerJoinLateral(town, hasAll("wordStarts"))
 		.orderBy(
 			desc(all.isExact),
 			desc(hasAll("words")),
 			desc(all.weight),
-			towns.id,
+			town.id,
 		)
 		.limit(MAX_SEARCH_RESULTS)
 		.prepare("search_towns_in_area");

@@ -1,9 +1,8 @@
 import type { Town } from "@coatcheck/core/places/place";
 import { roundPosition } from "@coatcheck/core/places/position";
 import { getCountry } from "./countries";
-import type { TownRow } from "./schema";
 
-export function toTown(row: TownRow): Town {
+export function toTown(row: Omit<Town, "countryName">): Town {
 	const { name, region, country, timeZone } = row;
 	const countryName = getCountry(country).name;
 	return {

@@ -114,6 +114,13 @@ describe("search", () => {
 		expect(await search(query)).toEqual([]),
 	);
 
+	test("a wide search in a wide area still answers once its plan is cached", async () => {
+		for (let run = 0; run < 20; run++) {
+			const [first] = await search("san, United States of America");
+			expect(first).toMatchObject({ name: "San Diego" });
+		}
+	});
+
 	test("wildcards are text in the area too", async () => {
 		expect(await search("Paris, T_x%")).toEqual(await search("Paris"));
 	});
