@@ -47,5 +47,5 @@ export function MetricTabs({ chosen, onChoose }: MetricTabsProps): ReactNode {
 
 const styles = StyleSheet.create({
 	tabs: { flexDirection: "row", flexWrap: "wrap" },
-	flowing: { columnGap: 24 },
+	flowing: { columnGap: 20 },
 });

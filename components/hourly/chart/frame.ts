@@ -5,7 +5,7 @@ import { scaleLinear } from "d3-scale";
 const LETTER_WIDTH = 0.58;
 const LABEL_GAP = 6;
 /** About how far apart round gridlines lie, in font sizes. */
-const GRID_SPACING = 3;
+const GRID_SPACING = 3.25;
 
 export interface ChartSize {
 	width: number;
