@@ -60,7 +60,7 @@ for (const [path, type] of [
 	["/settings", "Afternoon summary"],
 	["/privacy", "Change alert"],
 ]) {
-	test(`a tap on a ${type.toLowerCase()} over ${path} opens Home on its place`, async ({
+	test(`a tap on the ${type.toLowerCase()} over ${path} opens Home on its place`, async ({
 		app,
 	}) => {
 		await app.open(withPlaces(saved, { path }));
