@@ -1,3 +1,4 @@
+import { THRESHOLDS } from "../guidance/changes";
 import { whole } from "../weather/measures";
 import {
 	getNextHours,
@@ -6,7 +7,7 @@ import {
 	type Outlook,
 } from "../weather/outlook";
 import { tallyRain } from "../weather/precipitation";
-import { findHazards, type HazardKind } from "./hazards";
+import { findHazards, type HazardRun } from "./hazards";
 
 export const ALERT_HOURS = 6;
 
@@ -22,7 +23,8 @@ export interface Baseline extends TempRange {
 	day: TempRange | null;
 	rainChance: number;
 	rainMm: number;
-	hazards: HazardKind[];
+	/** Those in the hours looked at, and later ones that a summary has named. */
+	hazards: HazardRun[];
 }
 
 export function measureRange(hours: readonly Hour[]): TempRange {
@@ -48,8 +50,25 @@ export function takeBaseline(outlook: Outlook): Baseline {
 		high: whole(Math.max(wholeDay.high, ahead.high)),
 		rainChance: peakChance,
 		rainMm: totalMm,
-		hazards: findHazards(hours).map(({ kind }) => kind),
+		hazards: findHazards(outlook, hours).map(toRun),
 	};
+}
+
+function toRun({ kind, start, end }: HazardRun): HazardRun {
+	return { kind, start, end };
+}
+
+/** Adds the hazards that have been told and outlast the baseline's own. */
+export function rememberHazards(
+	baseline: Baseline,
+	told: readonly HazardRun[],
+): Baseline {
+	const hazards = [...baseline.hazards];
+	for (const run of told) {
+		if (!hazards.some(({ kind, end }) => kind === run.kind && end >= run.end))
+			hazards.push(toRun(run));
+	}
+	return { ...baseline, hazards };
 }
 
 /** Whether the hours ahead are known well enough to say that something has passed. */
@@ -61,17 +80,25 @@ export function isFullyForecast(hours: readonly Hour[]): boolean {
 export function relaxBaseline(baseline: Baseline, outlook: Outlook): Baseline {
 	const hours = getNextHours(outlook, ALERT_HOURS);
 	if (!isFullyForecast(hours)) return baseline;
-	const standing = findHazards(hours).map(({ kind }) => kind);
-	// A station that has gone silent says nothing about the air.
-	if (outlook.now.aqi === null) standing.push("poorAir");
+	const isStanding = ({ kind, end }: HazardRun): boolean =>
+		// A station that has gone silent says nothing about the air.
+		(kind === "poorAir" && outlook.now.aqi === null) ||
+		hours.some(THRESHOLDS[kind]) ||
+		outlook.hours.some((hour) => hour.start < end && THRESHOLDS[kind](hour));
 	return {
 		...baseline,
 		rainMm: Math.min(baseline.rainMm, tallyRain(hours).totalMm),
-		hazards: baseline.hazards.filter((kind) => standing.includes(kind)),
+		hazards: baseline.hazards.filter(isStanding),
 	};
 }
 
 export function digestBaseline(baseline: Baseline): string {
 	const { high, low, rainChance, rainMm, hazards } = baseline;
-	return [high, low, rainChance, rainMm, ...hazards].join();
+	return [
+		high,
+		low,
+		rainChance,
+		rainMm,
+		...hazards.map(({ kind }) => kind),
+	].join();
 }

@@ -85,6 +85,46 @@ describe("change alerts", () => {
 	});
 });
 
+describe("a hazard that has been told", () => {
+	const SUN = { hours: { 12: { uvIndex: 9 }, 36: { uvIndex: 9 } } };
+
+	test("in the morning summary is no news until its run has ended", () => {
+		const { morning, look } = follow();
+		expect(morning(march(2, "03:00"), SUN).body).toContain("UV from 12:00");
+		for (const time of ["03:36", "06:36", "12:36", "13:36"])
+			expect(look(march(2, time), SUN)).toBeUndefined();
+		expect(look(march(3, "06:36"), SUN).title).toBe("Bristol: strong sun");
+	});
+
+	test("is remembered through another alert, but not through a move", () => {
+		const afterMoving = (km) => {
+			const { morning, look, move } = follow();
+			morning(march(2, "01:00"), SUN);
+			move(km);
+			look(march(2, "02:00"), { ...SUN, ...RAIN });
+			return look(march(2, "07:00"), { ...SUN, ...RAIN });
+		};
+		expect(afterMoving(0)).toBeUndefined();
+		expect(afterMoving(30).title).toBe("Bristol: strong sun");
+	});
+
+	test("for the evening does not hide a new one in the morning", () => {
+		const { morning, look } = follow();
+		const gust = { windGust: 70 };
+		morning(march(2, "03:00"), { hours: { 20: gust } });
+		const alert = look(march(2, "07:00"), { hours: { 9: gust, 20: gust } });
+		expect(alert.body).toContain("from 09:00");
+	});
+
+	test("is not repeated when its station is silent during a summary", () => {
+		const { look, afternoon } = follow();
+		look(march(2, "09:00"), { aqi: 1 });
+		expect(look(march(2, "10:00"), { aqi: 4 })).toBeDefined();
+		afternoon(march(2, "16:00"));
+		expect(look(march(2, "16:36"), { aqi: 4 })).toBeUndefined();
+	});
+});
+
 describe("summaries", () => {
 	test("skip-routine compares with the last one sent of the same type", () => {
 		const { morning, afternoon } = follow({ prefs: { skipRoutine: true } });

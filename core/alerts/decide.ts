@@ -2,9 +2,10 @@ import type { PrefsBody } from "../api/installs";
 import { getAccess, getAppliedPrefs } from "../plus/gate";
 import { isBetween, isQuietTime } from "../prefs/notifications";
 import { HOUR_MS } from "../time/durations";
-import { digestBaseline, relaxBaseline } from "./baseline";
+import { digestBaseline, relaxBaseline, rememberHazards } from "./baseline";
 import type { Bulletin } from "./bulletin";
 import { describeChangeAlert } from "./changeWording";
+import type { HazardRun } from "./hazards";
 import type { PushText, PushType, SummaryType } from "./pushTypes";
 import { findSignificantChanges } from "./significantChanges";
 import { describeSummary } from "./summaryWording";
@@ -75,15 +76,20 @@ function decideSummary(due: Case, type: SummaryType): Decision {
 	);
 	return {
 		alert: toAlert(due, type, text, summary.digest),
-		place: rebase(due, { digests: { ...digests, [type]: summary.digest } }),
+		place: rebase(
+			due,
+			{ digests: { ...digests, [type]: summary.digest } },
+			summary.hazards,
+		),
 	};
 }
 
 function decideChange(due: Case): Decision {
 	const { place, prefs, bulletin } = due;
 	const { outlook } = bulletin;
-	const { baseline, dueAt, lastChangeAt = -Infinity } = place.watch;
-	if (!baseline || place.movedKm > NEW_AREA_KM) return { place: rebase(due) };
+	const { dueAt, lastChangeAt = -Infinity } = place.watch;
+	const baseline = getBaseline(place);
+	if (!baseline) return { place: rebase(due) };
 
 	const changes = findSignificantChanges(baseline, outlook);
 	const watch = { ...place.watch, baseline: relaxBaseline(baseline, outlook) };
@@ -104,11 +110,21 @@ function decideChange(due: Case): Decision {
 	};
 }
 
+function getBaseline({ watch, movedKm }: WatchedPlace): Watch["baseline"] {
+	return movedKm > NEW_AREA_KM ? undefined : watch.baseline;
+}
+
 function rebase(
 	{ place, bulletin }: Case,
 	memory: Partial<Watch> = {},
+	told: readonly HazardRun[] = [],
 ): WatchedPlace {
-	const { outlook, baseline } = bulletin;
+	const { outlook } = bulletin;
+	const earlier = getBaseline(place);
+	const baseline = rememberHazards(bulletin.baseline, [
+		...told,
+		...(earlier ? relaxBaseline(earlier, outlook).hazards : []),
+	]);
 	// A look that is due now would find nothing against a baseline this fresh.
 	const isLookDue = (place.watch.dueAt.change ?? Infinity) <= outlook.time;
 	const watch = isLookDue ? tickOff(place.watch, "change") : place.watch;

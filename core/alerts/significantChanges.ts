@@ -1,8 +1,9 @@
 import { NOTABLE_MOVE_CELSIUS } from "../guidance/changes";
 import { UMBRELLA_TOTAL_MM } from "../guidance/rainSpells";
+import { HOUR_MS } from "../time/durations";
 import { whole } from "../weather/measures";
 import { getNextHours, type Hour, type Outlook } from "../weather/outlook";
-import { tallyRain } from "../weather/precipitation";
+import { tallyRain, type RainTally } from "../weather/precipitation";
 import {
 	ALERT_HOURS,
 	getTodaysRange,
@@ -27,12 +28,25 @@ export function findSignificantChanges(
 ): SignificantChange[] {
 	const hours = getNextHours(outlook, ALERT_HOURS);
 	return [
-		...findHazards(hours).filter(
-			({ kind }) => !baseline.hazards.includes(kind),
+		...findHazards(outlook, hours).filter(
+			(hazard) => !isKnown(baseline, hazard),
 		),
 		findRainChange(baseline, hours),
 		findRevision(baseline, outlook) ?? findHourOutOfRange(baseline, hours),
 	].filter((change) => change !== undefined);
+}
+
+/** Gusts that a summary named for the evening do not cover new ones this morning. */
+function isKnown({ hazards }: Baseline, { kind, start }: Hazard): boolean {
+	return hazards.some(
+		(known) =>
+			known.kind === kind && known.start <= start + ALERT_HOURS * HOUR_MS,
+	);
+}
+
+/** Enough for an alert to someone who expects none. */
+export function isNotableRain({ peakChance, totalMm }: RainTally): boolean {
+	return peakChance >= ALERT_RAIN_PERCENT || totalMm >= UMBRELLA_TOTAL_MM;
 }
 
 function findRainChange(
@@ -69,8 +83,8 @@ function findRevision(
 	return end && { kind: "dayRevised", end, from: day[end], to: today[end] };
 }
 
-function findHourOutOfRange(
-	{ low, high }: Baseline,
+export function findHourOutOfRange(
+	{ low, high }: TempRange,
 	hours: Hour[],
 ): SignificantChange | undefined {
 	const coldest = hours.reduce((a, b) => (b.temp < a.temp ? b : a));

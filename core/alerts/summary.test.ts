@@ -63,7 +63,7 @@ describe("the morning summary", () => {
 
 	test("takes the range from the hours when the day's row is missing", () => {
 		expect(morning({ daily: [], hours: { 14: temp(24) } }).body).toBe(
-			"20° to 24°. Dry for the rest of the day.",
+			"20° to 24°. Dry all day.",
 		);
 	});
 });
@@ -72,9 +72,30 @@ describe("the afternoon summary", () => {
 	test("covers what is left of the day", () => {
 		const hours = (hour) => temp(hour < 24 ? 30 - hour : -10);
 		expect(afternoon({ daily: today(-4, 19), hours })).toMatchObject({
-			title: "Bristol: wear a coat",
-			body: "7° to 14°. Dry for the rest of the day.",
+			title: "Bristol: jacket now, coat later",
+			body: "14°, falling to 7°. Dry for the rest of the day.",
 		});
+	});
+
+	test("moves the umbrella to the body when the title has two outfits", () => {
+		const hours = { 16: temp(25), 17: { precipProb: 80 }, 23: temp(15) };
+		expect(afternoon({ hours })).toMatchObject({
+			title: "Bristol: T-shirt now, jacket later",
+			body: "Take an umbrella. 25°, falling to 15°. Rain from 17:00.",
+		});
+	});
+
+	test.each([
+		["20°, rising to 24°.", { 18: temp(24) }],
+		["20°, falling to 17°.", { 17: temp(21), 23: temp(17) }],
+		["20° now, then between 17° and 24°.", { 18: temp(24), 23: temp(17) }],
+	])("starts from the temperature now: %s", (text, hours) => {
+		expect(afternoon({ hours }).body).toContain(text);
+	});
+
+	test("names a cold turn past midnight that the baseline takes in", () => {
+		const late = { at: "2027-03-02T21:00:00Z", hours: { 26: temp(2) } };
+		expect(afternoon(late).body).toMatch(/Down to 2° by 02:00\.$/);
 	});
 
 	test("names rain after dark, as Home does", () => {
@@ -90,6 +111,40 @@ describe("the afternoon summary", () => {
 			hours: { 25: { windGust: 72 } },
 		});
 		expect(body).toMatch(/Gusts of up to 72 km\/h from 01:00\.$/);
+	});
+});
+
+describe("a summary's rain", () => {
+	const MAYBE = { precipProb: 35 };
+	const DROPS = { precipMm: 0.6 };
+	const POUR = { precipProb: 90, precipMm: 5 };
+	const readRain = ({ body }) => body.replace(/^.*?°\. /, "");
+
+	test.each([
+		["Rain possible from 17:00. Rain from 20:00.", { 17: MAYBE, 20: POUR }],
+		["Rain for the rest of the day.", () => POUR],
+		["Rain from 17:00.", { 17: MAYBE, 18: POUR }],
+		["Rain possible from 21:00.", { 19: MAYBE, 21: { precipProb: 55 } }],
+		["Rain on and off from 19:00.", { 19: DROPS, 21: DROPS }],
+	])("at 16:00 names all that an alert would have: %s", (text, hours) => {
+		expect(readRain(afternoon({ hours }))).toBe(text);
+	});
+
+	test.each([
+		["a chance", { hours: { 16: MAYBE, 20: POUR } }],
+		["a shower", { hours: { 20: POUR }, current: { precipMmPerHour: 1 } }],
+	])("names a downpour that follows %s under way", (_name, weather) => {
+		expect(afternoon(weather).body).toMatch(/17:00\. Rain from 20:00\.$/);
+	});
+
+	test.each([
+		["Rain 04:00–05:00. Rain possible from 15:00.", { 4: POUR, 15: MAYBE }],
+		["Rain on and off from 14:00.", { 14: DROPS, 17: DROPS }],
+		["Rain all day.", () => POUR],
+		["Rain possible all day.", () => MAYBE],
+		["Dry all day.", {}],
+	])("at 03:00 reads: %s", (text, hours) => {
+		expect(readRain(morning({ hours }))).toBe(text);
 	});
 });
 

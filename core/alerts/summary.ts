@@ -15,15 +15,24 @@ import {
 } from "./baseline";
 import { findHazards, type Hazard } from "./hazards";
 import type { SummaryType } from "./pushTypes";
+import {
+	findHourOutOfRange,
+	type SignificantChange,
+} from "./significantChanges";
 
 // By the clock, since a northern summer's daylight starts while people sleep.
 const DAYTIME = { fromHour: 8, untilHour: 18 };
 
 /** What a summary says about a place, whoever reads it. */
 export interface Summary extends TempRange {
+	type: SummaryType;
+	/** Early enough to speak of "all day". */
+	isDayAhead: boolean;
 	/** The coldest that it feels while people are out. */
 	dressFor: number;
 	hazards: Hazard[];
+	/** A turn past midnight that takes the temperature well out of the range. */
+	turn: SignificantChange | undefined;
 	/** Equal for two summaries when the second is routine. */
 	digest: string;
 }
@@ -36,13 +45,17 @@ export function summarize(outlook: Outlook, type: SummaryType): Summary {
 		(isMorning && getTodaysRange(outlook)) || measureRange(hours);
 	// A summary moves the baseline, so it tells all that an alert would have.
 	const ahead = getNextHours(outlook, ALERT_HOURS);
+	const { hour } = readWallClock(outlook.time, outlook.timeZone);
 	return {
+		type,
+		isDayAhead: hour <= DAYTIME.fromHour,
 		low,
 		high,
 		dressFor: Math.min(
 			...(daytime.length > 0 ? daytime : hours).map(getFeltTemp),
 		),
-		hazards: findHazards(hours.length > ahead.length ? hours : ahead),
+		hazards: findHazards(outlook, hours.length > ahead.length ? hours : ahead),
+		turn: findHourOutOfRange({ low, high }, ahead),
 		digest: [
 			whole(high),
 			whole(low),

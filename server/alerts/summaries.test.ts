@@ -93,7 +93,7 @@ test("new prefs move the next summary, and word it", async () => {
 	);
 	expect(await runAt(march(2, "03:00"))).toEqual([]);
 	expect(await runAt(march(2, "07:15"))).toMatchObject([
-		{ body: "54° to 72°. Dry for the rest of the day.", isSilent: false },
+		{ body: "54° to 72°. Dry all day.", isSilent: false },
 	]);
 });
 

@@ -1,0 +1,24 @@
+import type { Briefing } from "../wording/briefing";
+import { nameRain } from "../wording/phrases";
+import type { ComingRain } from "./comingRain";
+
+/** One change's part of a push's title and of its body. */
+export interface Wording {
+	headline: string;
+	sentence: string;
+}
+
+export function describeStart(
+	{ outlook, format }: Briefing,
+	start: number,
+): string {
+	return start > outlook.time ? `from ${format.time(start)}` : "now";
+}
+
+export function nameComingRain(rain: ComingRain): string {
+	return nameRain(rain) + (rain.isOnAndOff ? " on and off" : "");
+}
+
+export function announceRain(briefing: Briefing, rain: ComingRain): string {
+	return `${nameComingRain(rain)} ${describeStart(briefing, rain.start)}`;
+}
