@@ -114,6 +114,30 @@ describe("weather", () => {
 		expect(await listTokens("03:01")).toEqual([bath.token]);
 	});
 
+	test.each([{ hourly: [] }, { hourCount: 3 }, { all: { precipProb: null } }])(
+		"that lacks the hours ahead makes no summary, and is tried again: %j",
+		async (weather) => {
+			const { token } = await install();
+			world.weather = () => weather;
+			expect(await listTokens("03:00")).toEqual([]);
+			world.weather = () => ({});
+			expect(await listTokens("03:01")).toEqual([token]);
+		},
+	);
+
+	test("that looks may no longer have still reaches a summary at the same position", async () => {
+		await install({
+			places: [makePlace("Bristol", { summariesEnabled: false })],
+		});
+		const { token } = await install();
+		const { getSnapshot } = world.services;
+		world.services.getSnapshot = (query, purpose) =>
+			purpose === "look" ? fail() : getSnapshot(query);
+		await listTokens("02:00");
+		expect(await listTokens("03:00")).toEqual([token]);
+		expect(world.weatherCalls).toHaveLength(1);
+	});
+
 	test("that hangs for one place holds up no other", async () => {
 		const bristol = await install();
 		const bath = await install({ places: [makePlace("Bath")] });

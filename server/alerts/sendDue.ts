@@ -48,13 +48,16 @@ async function serveBatch(
 		services.db,
 		keys.map(({ installId }) => installId),
 	);
-	const getBulletin = shareBulletins(services, lookUpUntil);
+	const claimed = keys.flatMap(({ installId, id }) => {
+		const install = installs.get(installId);
+		const place = install?.places.find((each) => each.id === id);
+		return install && place ? [{ install, place }] : [];
+	});
+	const places = claimed.map(({ place }) => place);
+	const getBulletin = shareBulletins(services, places, lookUpUntil);
 	const now = services.now();
 	const served = await Promise.all(
-		keys.map(({ installId, id }) => {
-			const install = installs.get(installId);
-			const place = install?.places.find((each) => each.id === id);
-			if (!install || !place) return undefined;
+		claimed.map(({ install, place }) => {
 			const courier = couriers.get(install.platform);
 			const turn = { install, place, courier, getBulletin, now, sendUntil };
 			// Left unsettled, it comes round again when the claim runs out.

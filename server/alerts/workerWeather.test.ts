@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { createWeatherProvider } from "../weather/createWeatherProvider";
 import { createWorkerWeather } from "./workerWeather";
 
-test("workers leave the last fifth of the day's weather calls to the app", async () => {
+test("looks leave a fifth of the day's weather calls to summaries, and those a fifth to the app", async () => {
 	const { db, drop } = await createTestDatabase();
 	onTestFinished(drop);
 	const { access, close } = await startWeatherKitServer();
@@ -15,8 +15,11 @@ test("workers leave the last fifth of the day's weather calls to the app", async
 	const at = (lat) => ({ lat, lon: 0, timeZone: "UTC" });
 
 	const forWorker = createWorkerWeather(settings, services);
-	for (const lat of [1, 2, 3, 4]) await forWorker(at(lat));
-	await expect(forWorker(at(5))).rejects.toMatchObject({ status: 503 });
+	const refusal = { status: 503 };
+	for (const lat of [1, 2, 3]) await forWorker(at(lat), "look");
+	await expect(forWorker(at(4), "look")).rejects.toMatchObject(refusal);
+	await forWorker(at(4), "summary");
+	await expect(forWorker(at(5), "summary")).rejects.toMatchObject(refusal);
 
 	const forApp = createWeatherProvider(settings, services).getSnapshot;
 	expect(await forApp(at(5))).toMatchObject({ timeZone: "UTC" });

@@ -1,5 +1,5 @@
 import { toInstant } from "@coatcheck/core/time/instant";
-import { lt, sql } from "drizzle-orm";
+import { eq, lt, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import type { Logger } from "../logger";
 import { weatherKitCalls } from "./schema";
@@ -7,6 +7,18 @@ import { weatherKitCalls } from "./schema";
 export interface Budget {
 	/** Counts one call. False, counting nothing, once the day's are spent. */
 	spend(now: number): Promise<boolean>;
+}
+
+export function toUtcDay(time: number): string {
+	return toInstant(time).slice(0, 10);
+}
+
+export async function countCalls(db: Database, day: string): Promise<number> {
+	const [row] = await db
+		.select()
+		.from(weatherKitCalls)
+		.where(eq(weatherKitCalls.day, day));
+	return row?.calls ?? 0;
 }
 
 /** Kept in the database, so that it holds across servers, workers and restarts. */
@@ -18,7 +30,7 @@ export function createDailyBudget(
 	let spentDay: string | undefined;
 	return {
 		async spend(now) {
-			const day = toInstant(now).slice(0, 10);
+			const day = toUtcDay(now);
 			if (day === spentDay) return false;
 			const { rowCount } = await db
 				.insert(weatherKitCalls)
