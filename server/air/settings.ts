@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { wholeNumber } from "../settings";
 import { isAddress } from "./download";
 
 function isEncoding(name: string): boolean {
@@ -44,6 +45,6 @@ export const airSettingsSchema = z.object({
 		.default("")
 		.transform(splitFeeds)
 		.pipe(z.array(feedSchema)),
-	AIR_KEEP_DAYS: z.coerce.number().int().min(2).max(36_500).default(7),
+	AIR_KEEP_DAYS: wholeNumber(7, { min: 2, max: 36_500 }),
 });
 export type AirSettings = z.infer<typeof airSettingsSchema>;

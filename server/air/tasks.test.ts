@@ -129,6 +129,30 @@ test("stopping the worker ends a poll", async () => {
 	expect({ requests, logs }).toEqual({ requests: 1, logs: [] });
 });
 
+test("one poll runs at a time, and one that loses its connection holds up no other", async () => {
+	const stop = new AbortController();
+	const paths = [];
+	const url = await serve(({ path }, response) => {
+		paths.push(path);
+		if (path === "/quick") response.end(ownFile({}));
+	});
+	const slow = setUp({ AIR_FEEDS: `${url}/slow` }, stop.signal).run(
+		"pollAirFeeds",
+	);
+	await expect.poll(() => paths, { timeout: 30_000 }).toHaveLength(1);
+	const other = setUp({ AIR_FEEDS: `${url}/quick` });
+	await other.run("pollAirFeeds");
+	expect(paths).toEqual(["/slow"]);
+
+	await db.execute(`select pg_terminate_backend(pid, 30000) from pg_locks
+		join pg_database on pg_database.oid = database
+		where locktype = 'advisory' and datname = current_database()`);
+	await other.run("pollAirFeeds");
+	expect(paths).toEqual(["/slow", "/quick"]);
+	stop.abort();
+	await slow;
+});
+
 test("pruning removes old readings and the stations left empty", async () => {
 	await storeStationFile(
 		db,

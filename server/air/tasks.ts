@@ -1,4 +1,5 @@
 import { DAY_MS } from "@coatcheck/core/time/durations";
+import { unlessLocked } from "../db/lock";
 import type { RecurringJob } from "../jobs/RecurringJob";
 import { createFeedPoller, type FeedServices } from "./feeds";
 import { pruneAir } from "./prune";
@@ -19,9 +20,11 @@ export function createAirJobs(
 	return {
 		pollAirFeeds: {
 			cron: "*/10 * * * *",
-			async run({ signal }) {
-				for (const poll of pollers) await poll(signal);
-			},
+			// Polls of a slow feed would pile up and take every slot of the workers.
+			run: ({ signal }) =>
+				unlessLocked(db, "pollAirFeeds", async () => {
+					for (const poll of pollers) await poll(signal);
+				}),
 		},
 		pruneAir: {
 			cron: "25 * * * *",
