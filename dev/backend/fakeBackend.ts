@@ -1,9 +1,7 @@
-import { ApiError } from "@coatcheck/core/api/errors";
 import {
 	installBodySchema,
 	placesBodySchema,
 	prefsBodySchema,
-	UNKNOWN_INSTALL,
 	type InstallBody,
 	type PrefsBody,
 } from "@coatcheck/core/api/installs";
@@ -21,8 +19,9 @@ import {
 import type { Snapshot } from "@coatcheck/core/weather/snapshot";
 import { parseInput } from "@coatcheck/server/http/errors";
 import {
+	readInstallId,
 	readOwnInstallId,
-	requireInstallId,
+	refuseUnknownInstall,
 } from "@coatcheck/server/http/installId";
 import { readJsonBody } from "@coatcheck/server/http/jsonBody";
 import { Router, type Request } from "express";
@@ -44,15 +43,17 @@ export type FetchSnapshot = (
 /** The server's routes with no database: it forgets everything when it stops. */
 export function createFakeBackend(fetchSnapshot: FetchSnapshot): Router {
 	const installs = new Map<string, StoredInstall>();
-	const findOwn = (request: Request<{ id: string }>): StoredInstall => {
-		const install = installs.get(readOwnInstallId(request, request.params.id));
-		if (install) return install;
-		throw new ApiError(404, UNKNOWN_INSTALL, "Register this install first");
-	};
+	const findOwn = (request: Request<{ id: string }>): StoredInstall =>
+		installs.get(readOwnInstallId(request, request.params.id)) ??
+		refuseUnknownInstall();
 
 	return Router()
 		.get("/health", (_request, response) => response.json({ status: "ok" }))
-		.use(requireInstallId, readJsonBody)
+		.use((request, _response, next) => {
+			readInstallId(request);
+			next();
+		})
+		.use(readJsonBody)
 		.post("/installs", (request, response) => {
 			const body = parseInput(installBodySchema, request.body);
 			const id = readOwnInstallId(request, body.installId);

@@ -1,3 +1,4 @@
+import { pruneInstalls } from "../installs/pruneInstalls";
 import { recheckPurchases, type PurchaseServices } from "../installs/purchases";
 import type { RecurringJob } from "../jobs/RecurringJob";
 import type { AlertServices } from "./AlertServices";
@@ -18,6 +19,10 @@ export function createAlertJobs(
 		recheckPurchases: {
 			cron: EVERY_MINUTE,
 			run: ({ signal }) => recheckPurchases(services, signal),
+		},
+		pruneInstalls: {
+			cron: "45 0 * * *",
+			run: () => pruneInstalls(services.db, services.now()),
 		},
 		pruneAlertLog: {
 			cron: "40 * * * *",

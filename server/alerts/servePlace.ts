@@ -7,8 +7,8 @@ import {
 	type WatchedPlace,
 } from "@coatcheck/core/alerts/watch";
 import { SECOND_MS } from "@coatcheck/core/time/durations";
+import { isAwaitingRenewal } from "../installs/awaitingRenewal";
 import type { StoredInstall, StoredPlace } from "../installs/loadInstalls";
-import { isAwaitingRenewal } from "../installs/purchases";
 import { backOff } from "../push/backOff";
 import type { PushOutcome } from "../push/PushSender";
 import type { GetBulletin } from "./bulletins";

@@ -7,7 +7,7 @@ import {
 import { makeAppleKey } from "@/test/support/keys";
 import { NETWORK_FAULTS } from "@/test/support/vendorReplies";
 import { purchaseProofSchema } from "@coatcheck/core/plus/entitlement";
-import { DAY_MS } from "@coatcheck/core/time/durations";
+import { DAY_MS, MINUTE_MS } from "@coatcheck/core/time/durations";
 import { decodeJwt } from "jose";
 import { expect, onTestFinished, test } from "vitest";
 import { createAppStore } from "./appStore";
@@ -39,6 +39,14 @@ test("a purchase gives Plus until it expires, and a recheck finds its renewal", 
 	});
 	await subscribe({ expiresDate: day(60) });
 	expect(await check.recheck(REFERENCE)).toMatchObject({ plusUntil: day(60) });
+});
+
+test("a subscription that is active past its end keeps Plus while it renews", async () => {
+	const { check, subscribe } = await start();
+	await subscribe({ expiresDate: now() - MINUTE_MS });
+	expect(await check.recheck(REFERENCE)).toMatchObject({
+		plusUntil: now() + 15 * MINUTE_MS,
+	});
 });
 
 test("a reviewer's purchase is asked about in the sandbox, every time", async () => {

@@ -12,6 +12,7 @@ import {
 	type AppStoreAccess,
 	type AppStoreEnvironment,
 } from "./appStoreEnvironment";
+import { holdThroughRenewal } from "./renewal";
 import type { StoreVerdict } from "./StoreCheck";
 import type { StoreClient } from "./StoreClient";
 
@@ -86,11 +87,14 @@ async function readPlusUntil(
 	const { status, signedTransactionInfo = "", signedRenewalInfo = "" } = latest;
 	const { expiresDate = now, revocationDate = now } =
 		await verifier.verifyAndDecodeTransaction(signedTransactionInfo);
-	if (status === Status.ACTIVE) return expiresDate;
+	if (status === Status.ACTIVE) return holdThroughRenewal(expiresDate, now);
 	if (status === Status.BILLING_GRACE_PERIOD) {
 		const renewal =
 			await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
-		return renewal.gracePeriodExpiresDate ?? expiresDate;
+		return holdThroughRenewal(
+			renewal.gracePeriodExpiresDate ?? expiresDate,
+			now,
+		);
 	}
 	return Math.min(expiresDate, revocationDate, now);
 }

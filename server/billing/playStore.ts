@@ -7,6 +7,7 @@ import {
 	type ServiceAccount,
 } from "../vendors/googleClient";
 import type { Network } from "../vendors/Network";
+import { holdThroughRenewal } from "./renewal";
 import type { StoreVerdict } from "./StoreCheck";
 import type { StoreClient } from "./StoreClient";
 
@@ -17,11 +18,9 @@ export interface PlayStoreOptions {
 	now: () => number;
 }
 
-// A cancelled subscription runs to the end of what was paid for.
-const PAID_STATES = [
+const RENEWING_STATES = [
 	"SUBSCRIPTION_STATE_ACTIVE",
 	"SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
-	"SUBSCRIPTION_STATE_CANCELED",
 ];
 
 const BAD_TOKEN_STATUSES = [400, 404, 410];
@@ -65,17 +64,20 @@ export function createPlayStore({
 			.map(({ expiryTime }) => (expiryTime ? Date.parse(expiryTime) : askedAt));
 		if (ends.length === 0)
 			return { kind: "invalid", reason: "Not a Plus subscription" };
-		const end = Math.max(...ends);
 		return {
 			kind: "verified",
 			reference: { store: "google", id: token },
-			plusUntil: PAID_STATES.includes(subscriptionState)
-				? end
-				: Math.min(end, askedAt),
+			plusUntil: readPlusUntil(subscriptionState, Math.max(...ends), askedAt),
 		};
 	}
 
 	return { verify: ask, recheck: ask };
+}
+
+function readPlusUntil(state: string, end: number, now: number): number {
+	if (RENEWING_STATES.includes(state)) return holdThroughRenewal(end, now);
+	// A cancelled subscription runs to the end of what was paid for.
+	return state === "SUBSCRIPTION_STATE_CANCELED" ? end : Math.min(end, now);
 }
 
 function readRefusal({ status, body }: GoogleReply): StoreVerdict {

@@ -2,8 +2,9 @@ import { ApiError } from "@coatcheck/core/api/errors";
 import {
 	INSTALL_ID_HEADER,
 	installIdSchema,
+	UNKNOWN_INSTALL,
 } from "@coatcheck/core/api/installs";
-import type { NextFunction, Request, Response } from "express";
+import type { Request } from "express";
 
 export function readInstallId(request: Request): string {
 	const parsed = installIdSchema.safeParse(request.get(INSTALL_ID_HEADER));
@@ -15,13 +16,8 @@ export function readInstallId(request: Request): string {
 	);
 }
 
-export function requireInstallId(
-	request: Request,
-	_response: Response,
-	next: NextFunction,
-): void {
-	readInstallId(request);
-	next();
+export function refuseUnknownInstall(): never {
+	throw new ApiError(404, UNKNOWN_INSTALL, "Register this install first");
 }
 
 /** The caller's id, provided that it is the one that the path or body names. */

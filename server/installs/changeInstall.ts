@@ -1,17 +1,12 @@
 import { getNextDueTime, planWatch } from "@coatcheck/core/alerts/watch";
-import { ApiError } from "@coatcheck/core/api/errors";
-import { UNKNOWN_INSTALL } from "@coatcheck/core/api/installs";
 import { and, eq, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 import type { Database, Transaction } from "../db/database";
+import { isAwaitingRenewal } from "./awaitingRenewal";
 import { loadInstalls } from "./loadInstalls";
 import { installs, places } from "./schema";
 
 export type InstallRow = typeof installs.$inferSelect;
-
-export function refuseUnknownInstall(): never {
-	throw new ApiError(404, UNKNOWN_INSTALL, "Register this install first");
-}
 
 /**
  * Applies a change together with the schedule that follows from it. Whatever
@@ -27,7 +22,7 @@ export function changeInstall(
 	return db.transaction(async (tx) => {
 		const [install] = await tx
 			.update(installs)
-			.set({ revision: sql`${installs.revision} + 1` })
+			.set({ revision: sql`${installs.revision} + 1`, writtenAt: now })
 			.where(eq(installs.id, id))
 			.returning();
 		if (!install) return false;
@@ -44,8 +39,12 @@ export async function replan(
 	now: number,
 ): Promise<void> {
 	for (const install of (await loadInstalls(tx, ids)).values()) {
+		// Its pushes wait for the store's answer, so their times and baselines must too.
+		const subscriber = isAwaitingRenewal(install, now)
+			? { ...install, plusUntil: Infinity }
+			: install;
 		for (const place of install.places) {
-			const watch = planWatch(install, place, now);
+			const watch = planWatch(subscriber, place, now);
 			if (isDeepStrictEqual(watch.dueAt, place.watch.dueAt)) continue;
 			await tx
 				.update(places)

@@ -64,6 +64,25 @@ test("a summary due at expiry waits for a store that is down", async () => {
 	expect(await countPushes(march(2, "03:05"))).toBe(1);
 });
 
+test("a write during that wait keeps the summary and the baseline", async () => {
+	const { token, register, read } = await subscribe(march(2, "03:00"));
+	await world.runAt(march(2, "02:00"));
+	world.play.setSubscription(token, { expiresAt: march(31) });
+	world.play.answer(token, "page502");
+	expect(await countPushes(march(2, "03:00"))).toBe(0);
+	await register();
+	expect((await read()).places[0].watch.baseline).toBeDefined();
+	expect(await countPushes(march(2, "03:05"))).toBe(1);
+});
+
+test("Plus holds while the store calls it active past its end, and no longer", async () => {
+	const expiresAt = march(2, "02:59");
+	const { token } = await subscribe(expiresAt);
+	expect(await countPushes(march(2, "03:00"))).toBe(1);
+	world.play.setSubscription(token, { state: "EXPIRED", expiresAt });
+	expect(await countPushes(march(2, "16:00"))).toBe(0);
+});
+
 test("a failed daily check changes nothing", async () => {
 	const { token } = await subscribe(march(31));
 	world.play.answer(token, playError(503, "backendError"));
@@ -88,7 +107,8 @@ test("a payment that comes through weeks late brings alerts back", async () => {
 });
 
 test("an ended subscription is asked about for 100 days", async () => {
-	await subscribe(march(3));
+	const { token } = await subscribe(march(3));
+	world.play.setSubscription(token, { state: "EXPIRED", expiresAt: march(3) });
 	for (const days of [0, 50, 50.5, 101, 102, 200])
 		await world.runAt(march(3) + days * DAY_MS);
 	expect(world.play.requests).toHaveLength(1 + 3);

@@ -1,15 +1,12 @@
 import { ApiError } from "@coatcheck/core/api/errors";
 import type { PurchaseProof } from "@coatcheck/core/plus/entitlement";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@coatcheck/core/time/durations";
+import { DAY_MS, MINUTE_MS } from "@coatcheck/core/time/durations";
 import { eq, lte, sql } from "drizzle-orm";
 import type { PurchaseReference, StoreCheck } from "../billing/StoreCheck";
 import type { Database, Transaction } from "../db/database";
+import { refuseUnknownInstall } from "../http/installId";
 import type { Logger } from "../logger";
-import {
-	changeInstall,
-	refuseUnknownInstall,
-	type InstallRow,
-} from "./changeInstall";
+import { changeInstall, type InstallRow } from "./changeInstall";
 import { installs } from "./schema";
 
 const RECHECKS_AT_ONCE = 20;
@@ -121,17 +118,4 @@ function planRecheck(plusUntil: number, now: number): number | null {
 	const lapsedFor = now - plusUntil;
 	if (lapsedFor > RECOVERY_MS) return null;
 	return now + Math.min(DAY_MS, Math.max(RETRY_MS, lapsedFor));
-}
-
-/** Plus has just run out, and the store has yet to say whether it renewed. */
-export function isAwaitingRenewal(
-	{ plusUntil, purchaseCheckedAt }: InstallRow,
-	now: number,
-): boolean {
-	if (plusUntil === null || purchaseCheckedAt === null) return false;
-	return (
-		purchaseCheckedAt < plusUntil &&
-		plusUntil <= now &&
-		now < plusUntil + HOUR_MS
-	);
 }

@@ -11,7 +11,7 @@ export function registerInstall(
 	{ installId, platform, pushToken, firstLaunchAt }: InstallBody,
 	now: number,
 ): Promise<{ isNew: boolean }> {
-	const device = { platform, pushToken, registeredAt: now };
+	const device = { platform, pushToken, registeredAt: now, writtenAt: now };
 	return db.transaction(async (tx) => {
 		const [install] = await tx
 			.insert(installs)

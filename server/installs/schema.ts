@@ -37,6 +37,7 @@ export const installs = pgTable(
 		plusUntil: instant("plus_until"),
 		purchaseCheckedAt: instant("purchase_checked_at"),
 		recheckAt: instant("recheck_at"),
+		writtenAt: instant("written_at").notNull(),
 		/** Counts writes, so that a worker can tell that one overtook its batch. */
 		revision: integer().notNull().default(0),
 	},

@@ -16,6 +16,7 @@ export async function seedInstalls(db, { count, now, vary = () => ({}) }) {
 				platform: offset % 2 ? "android" : "ios",
 				pushToken: String(start + offset).padStart(64, "0"),
 				registeredAt: now,
+				writtenAt: now,
 				...vary(start + offset),
 			}),
 		);
