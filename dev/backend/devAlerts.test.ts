@@ -1,11 +1,13 @@
 import { makePlace } from "@/test/support/places";
 import { setUpScheduler } from "@/test/support/scheduler";
+import { march } from "@/test/support/subscriber";
 import { answerErrors } from "@coatcheck/server/http/errors";
 import { installRoutes } from "@coatcheck/server/installs/routes";
 import express from "express";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { DEV_PURCHASE_TOKENS } from "../scenarios";
 import { startDevAlerts } from "./devAlerts";
+import { SCHEDULER_OFF, startDevWorker } from "./devWorker";
 import { listen } from "./listen";
 
 const world = setUpScheduler();
@@ -30,7 +32,9 @@ test("a browser with the dev store's Plus collects the real scheduler's pushes",
 
 	await runAt("08:00");
 	const bath = makePlace("Bath", { sortOrder: 1 });
-	const { put, token } = await world.install({
+	const token = "dev-browser";
+	const { put } = await world.install({
+		pushToken: token,
 		platform: "web",
 		places: [makePlace("Bristol", { alertsEnabled: false }), bath],
 	});
@@ -51,4 +55,55 @@ test("a browser with the dev store's Plus collects the real scheduler's pushes",
 		},
 	]);
 	expect(await collect()).toEqual([]);
+});
+
+function recordWarnings() {
+	const warn = vi.spyOn(console, "warn").mockImplementation(() => {});
+	onTestFinished(() => warn.mockRestore());
+	return warn.mock.calls;
+}
+
+test.each([
+	["push token", {}],
+	["purchase", { pushToken: null, plusUntil: march(31) }],
+])("a database with a real %s is left alone", async (_name, device) => {
+	const warnings = recordWarnings();
+	const { read } = await world.install(device);
+	const before = await read();
+	const { services } = world;
+	const alerts = await startDevAlerts({
+		...services,
+		fetchSnapshot: services.getSnapshot,
+	});
+	onTestFinished(alerts.close);
+	await world.api.close();
+	world.api = await listen(
+		express().use(
+			alerts.routes,
+			answerErrors(() => {}),
+		),
+	);
+
+	const round = { now: "2027-03-03T03:00:00Z" };
+	expect(
+		await world.connect().send("POST", "/dev/scheduler", round),
+	).toMatchObject({ status: 503, message: SCHEDULER_OFF });
+	expect(warnings).toEqual([[SCHEDULER_OFF]]);
+	expect(await read()).toEqual(before);
+});
+
+test("the dev worker stops when a real install arrives later", async () => {
+	const warnings = recordWarnings();
+	const run = vi.fn(async () => {});
+	const worker = await startDevWorker(world.services, {
+		probe: { cron: "0 0 31 2 *", run },
+	});
+	onTestFinished(worker.stop);
+	await vi.waitUntil(() => run.mock.calls.length > 0, 30_000);
+
+	await world.install();
+	await run.mock.calls[0][0].callForHelp();
+	await vi.waitUntil(() => warnings.length > 0, 30_000);
+	expect(warnings).toEqual([[SCHEDULER_OFF]]);
+	expect(run).toHaveBeenCalledOnce();
 });

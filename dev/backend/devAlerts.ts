@@ -1,27 +1,21 @@
-import { DAY_MS } from "@coatcheck/core/time/durations";
+import { ApiError } from "@coatcheck/core/api/errors";
 import { instantSchema } from "@coatcheck/core/time/instant";
 import { mapWeatherKit } from "@coatcheck/core/weather/mapWeatherKit";
 import type { AlertServices } from "@coatcheck/server/alerts/AlertServices";
 import { createAlertJobs } from "@coatcheck/server/alerts/jobs";
 import { sendDue } from "@coatcheck/server/alerts/sendDue";
-import type {
-	PurchaseReference,
-	StoreCheck,
-	StoreVerdict,
-} from "@coatcheck/server/billing/StoreCheck";
+import type { StoreCheck } from "@coatcheck/server/billing/StoreCheck";
 import { parseInput } from "@coatcheck/server/http/errors";
 import { recheckPurchases } from "@coatcheck/server/installs/purchases";
-import { startWorker } from "@coatcheck/server/jobs/startWorker";
 import { json, Router } from "express";
 import { z } from "zod/v3";
-import {
-	DEV_PURCHASE_TOKENS,
-	SCENARIO_LABELS,
-	type Scenario,
-} from "../scenarios";
+import { SCENARIO_LABELS, type Scenario } from "../scenarios";
 import { buildFixedReply } from "../weather/fixedWeather";
 import { createPushInbox } from "./devAlertsInbox";
+import { believeDevStore } from "./devStore";
+import { SCHEDULER_OFF, startDevWorker } from "./devWorker";
 import type { FetchSnapshot } from "./fakeBackend";
+import { hasRealInstalls } from "./realInstalls";
 
 const roundSchema = z.object({
 	now: instantSchema.transform(Date.parse),
@@ -71,44 +65,23 @@ export async function startDevAlerts({
 		senders: { ios: sender, android: sender, web: sender },
 	};
 
-	const worker = await startWorker(services, createAlertJobs(services));
-	let stopping: Promise<void> | undefined;
-	const close = (): Promise<void> => (stopping ??= worker.stop());
+	const worker = await startDevWorker(services, createAlertJobs(services));
 
 	return {
 		now,
-		close,
+		close: worker.stop,
 		storeCheck: services.storeCheck,
 		routes: Router()
 			.use(routes)
 			.post("/dev/scheduler", json(), async (request, response) => {
 				const asked = parseInput(roundSchema, request.body);
-				await close();
+				await worker.stop();
+				if (await hasRealInstalls(services.db))
+					throw new ApiError(503, "unavailable", SCHEDULER_OFF);
 				round = asked;
 				await recheckPurchases(services);
 				await sendDue(services);
 				response.sendStatus(204);
-			}),
-	};
-}
-
-function believeDevStore(now: () => number): StoreCheck {
-	async function recheck(reference: PurchaseReference): Promise<StoreVerdict> {
-		if (!Object.values(DEV_PURCHASE_TOKENS).includes(reference.id))
-			return { kind: "invalid", reason: "Not from the dev store" };
-		const isActive = reference.id === DEV_PURCHASE_TOKENS.active;
-		const plusUntil = now() + (isActive ? 30 * DAY_MS : 0);
-		return { kind: "verified", reference, plusUntil };
-	}
-	return {
-		recheck,
-		verify: (proof) =>
-			recheck({
-				store: proof.store,
-				id:
-					proof.store === "google"
-						? proof.purchaseToken
-						: proof.signedTransaction,
 			}),
 	};
 }

@@ -1,0 +1,13 @@
+import type { Database } from "@coatcheck/server/db/database";
+import { DEV_PURCHASE_TOKENS } from "../scenarios";
+
+/** Whether any push token or purchase there did not come from the dev app. */
+export async function hasRealInstalls(db: Database): Promise<boolean> {
+	const { rows } = await db.$client.query(
+		`select from installs
+		where push_token not like 'dev-%' or purchase ->> 'id' <> all($1)
+		limit 1`,
+		[Object.values(DEV_PURCHASE_TOKENS)],
+	);
+	return rows.length > 0;
+}
