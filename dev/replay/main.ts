@@ -1,9 +1,9 @@
 import { airLevelSchema } from "@coatcheck/core/air/levels";
 import { instantSchema } from "@coatcheck/core/time/instant";
 import { timeZoneSchema } from "@coatcheck/core/time/wallClock";
+import { reportFailure } from "@coatcheck/server/reportFailure";
 import { parseArgs } from "node:util";
 import { z } from "zod/v3";
-import { reportFailure } from "../commandLine";
 import { readRecording } from "../weather/recording";
 import { replaySnapshot } from "./replaySnapshot";
 
