@@ -37,7 +37,8 @@ export function describeDays(
 	return days.map((day) => {
 		const isToday = day.date === outlook.date;
 		const [low, high] = [format.temp(day.low), format.temp(day.high)];
-		const rain = `${PRECIP_NAMES[day.precipType ?? "rain"]} ${format.percent(day.precipProb)}`;
+		const isFreezing = day.high !== null && day.high <= 0;
+		const rain = `${PRECIP_NAMES[day.precipType ?? (isFreezing ? "snow" : "rain")]} ${format.percent(day.precipProb)}`;
 		const uv = `UV ${format.number(day.uvMax)}`;
 		const aqi = day.aqiMax ?? worstAir.get(day.date);
 		const spoken = [

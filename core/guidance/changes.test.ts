@@ -31,6 +31,13 @@ test.each([
 		],
 	],
 	[{ precipProb: 29 }, []],
+	[
+		{ precipProb: 11, precipMm: 7 },
+		[
+			"12:00 Rain starts: 14 mm in all. Close the windows",
+			"14:00 Rain ends: Then dry for hours",
+		],
+	],
 	[{ precipProb: 30 }, ["12:00 Rain possible: Up to 30%, until 14:00"]],
 	[
 		{ precipProb: 10, precipMm: 0.1 },

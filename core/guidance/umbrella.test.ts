@@ -98,11 +98,28 @@ test("with no hours it claims only the present", () => {
 
 test.each([
 	["70% chance of rain, 16:00–20:00", between(16, 20, RAIN)],
+	[
+		"Rain from 17:00, but little before dark",
+		{ 17: { precipMm: 0.2 }, 18: RAIN },
+	],
+	[
+		"2 mm of rain, 15:00–16:00",
+		{ 10: { precipProb: 32 }, 15: { precipMm: 2 } },
+	],
 	["70% chance of rain from 16:00", between(16, 30, RAIN)],
 	[
 		"40% chance of rain before dark, from 17:00",
 		{ 17: { precipProb: 40 }, 18: RAIN },
 	],
-])("rain that outlasts the daylight: %s", (reason, hours) => {
+])("the reason fits the spells under Changes ahead: %s", (reason, hours) => {
 	expect(ask({ hours })[1]).toBe(reason);
+});
+
+test("before dawn, the daylight's amount is not passed off as the whole", () => {
+	expect(
+		ask({
+			at: "2027-03-02T02:20:00Z",
+			hours: between(2, 10, { precipMm: 1 }),
+		})[1],
+	).toBe("3 mm of rain in daylight, more before dawn");
 });

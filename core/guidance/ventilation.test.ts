@@ -39,7 +39,8 @@ test.each([
 		{ all: { temp: 2 }, hours: between(12, 15, { temp: 8 }) },
 	],
 	["85% humidity. A few minutes will do", { all: { humidity: 85 } }],
-	["Raining. Open up from 09:00", { current: { conditionCode: "Rain" } }],
+	["Raining now. Open up from 09:00", { current: { conditionCode: "Rain" } }],
+	["Rain for hours", { all: { precipMm: 1 } }],
 	["Poor air quality for now", { aqi: 4 }],
 	[
 		"Poor air quality. Open up 10:00–12:00",

@@ -1,4 +1,5 @@
 import type { Change, Threshold } from "../guidance/changes";
+import { LIKELY_RAIN_PERCENT } from "../guidance/rainSpells";
 import { OUTFITS } from "../guidance/outfit";
 import { getFeltTemp } from "../weather/measures";
 import {
@@ -77,17 +78,21 @@ function describeRainStart(
 	{ spell, hour }: ChangeOf<"rainStarts">,
 ): Wording {
 	const end = getNearEnd(outlook, spell);
+	// Hourly chances can stay low through a soaking; then only the amount tells.
+	const isChanceTelling =
+		spell.peakChance >= (spell.need === "yes" ? LIKELY_RAIN_PERCENT : 1);
 	const facts = [
-		`Up to ${format.percent(spell.peakChance)}`,
-		spell.type === "rain" && spell.totalMm > 0 && format.rain(spell.totalMm),
+		isChanceTelling && `Up to ${format.percent(spell.peakChance)}`,
+		spell.type === "rain" &&
+			spell.totalMm > 0 &&
+			format.rain(spell.totalMm) + (isChanceTelling ? "" : " in all"),
 		spell.need !== "yes" && end !== null && `until ${format.time(end)}`,
 	];
 	return {
 		title: spell.need === "yes" ? `${nameRain(spell)} starts` : nameRain(spell),
 		detail: joinSentences(
-			spell.peakChance > 0
-				? facts.filter(Boolean).join(", ")
-				: "Chance unknown",
+			facts.filter(Boolean).join(", ") ||
+				(end === null ? "No end in sight" : `Until ${format.time(end)}`),
 			guidance.ventilation.bestWindow?.end === hour.start &&
 				"Close the windows",
 		),

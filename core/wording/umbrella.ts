@@ -1,4 +1,8 @@
-import { LIKELY_RAIN_PERCENT, type UmbrellaNeed } from "../guidance/rainSpells";
+import {
+	LIKELY_RAIN_PERCENT,
+	type RainSpell,
+	type UmbrellaNeed,
+} from "../guidance/rainSpells";
 import type { UmbrellaAdvice } from "../guidance/umbrella";
 import { readWallClock } from "../time/wallClock";
 import { coversLookAhead } from "../weather/outlook";
@@ -44,7 +48,13 @@ function describeLetUp({ outlook, guidance, format }: Briefing): string {
 
 function explainForecast(briefing: Briefing): string {
 	const { outlook, guidance, format } = briefing;
-	const { spells, span } = guidance.umbrella;
+	const { umbrella } = guidance;
+	const { span } = umbrella;
+	const isByChance = isDecidedByChance(umbrella);
+	// An amount belongs to the spells that bring it.
+	const spells = umbrella.spells.filter(
+		(spell) => isByChance || spell.totalMm > 0,
+	);
 	const cause = nameDecidingValue(briefing);
 	const limit = span.endsAtDark ? "before dark" : `by ${format.time(span.end)}`;
 	const [first] = spells;
@@ -54,7 +64,10 @@ function explainForecast(briefing: Briefing): string {
 
 	const startsNow = first.start === outlook.now.start;
 	const from = `from ${format.time(first.start)}`;
-	if (isOnlyPart(guidance.umbrella)) {
+	if (first.start < span.start && exceeds(first, umbrella)) {
+		return `${cause} in daylight, more before dawn`;
+	}
+	if (last.end > span.end && exceeds(last, umbrella)) {
 		return `${cause} ${limit}, ${startsNow ? "more later" : from}`;
 	}
 	if (last.end > span.end && getNearEnd(outlook, last) === null) {
@@ -70,13 +83,11 @@ function isDecidedByChance({ need, peakChance }: UmbrellaAdvice): boolean {
 }
 
 /** Changes ahead gives a whole spell's figure, which may exceed the span's. */
-function isOnlyPart(umbrella: UmbrellaAdvice): boolean {
-	return umbrella.spells.some(
-		(spell) =>
-			spell.end > umbrella.span.end &&
-			(!isDecidedByChance(umbrella) ||
-				spell.peakChance > umbrella.peakChance ||
-				(spell.need === "yes" && umbrella.need !== "yes")),
+function exceeds(spell: RainSpell, umbrella: UmbrellaAdvice): boolean {
+	return (
+		!isDecidedByChance(umbrella) ||
+		spell.peakChance > umbrella.peakChance ||
+		(spell.need === "yes" && umbrella.need !== "yes")
 	);
 }
 
@@ -109,6 +120,10 @@ function explainNoNeed(briefing: Briefing): string {
 			drops.start === outlook.now.start
 				? "now"
 				: `from ${format.time(drops.start)}`;
+		if (drops.need !== "none") {
+			const limit = span.endsAtDark ? "dark" : format.time(span.end);
+			return `${nameRain(drops)} ${when}, but little before ${limit}`;
+		}
 		const few = nameRain({ ...drops, type, need: "none" });
 		return joinSentences(`${few} ${when}`, after?.need !== "none" && later);
 	}

@@ -16,6 +16,9 @@ export const VENTILATION_VERDICTS: Record<VentilationState, string> = {
 	keepClosed: "Keep closed",
 };
 
+/** A longer one, such as 22:00–13:00, reads as if it ran backwards. */
+const LONGEST_RANGE_MS = DAY_MS / 2;
+
 const WHAT_FOLLOWS: Record<AiringObstacle, string> = {
 	poorAir: "poor air",
 	wet: "wet",
@@ -26,7 +29,7 @@ const WHAT_FOLLOWS: Record<AiringObstacle, string> = {
 };
 
 export function explainVentilation(briefing: Briefing): string {
-	const { guidance, format } = briefing;
+	const { outlook, guidance, format } = briefing;
 	const { state, obstacle, obstacleEnd, bestWindow } = guidance.ventilation;
 	if (obstacle === null) return explainOpen(briefing);
 
@@ -34,15 +37,19 @@ export function explainVentilation(briefing: Briefing): string {
 	if (bestWindow) {
 		const end = getWindowEnd(briefing, bestWindow);
 		const when =
-			end === null
+			end === null || end - bestWindow.start > LONGEST_RANGE_MS
 				? `from ${format.time(bestWindow.start)}`
 				: format.range(bestWindow.start, end);
-		return joinSentences(cause, `Open up ${when}`);
+		return joinSentences(
+			obstacle === "wet" ? `${cause} now` : cause,
+			`Open up ${when}`,
+		);
 	}
 	if (state === "brief") return joinSentences(cause, "A few minutes will do");
-	return obstacleEnd === null
-		? `${cause} for now`
-		: `${cause} until ${format.time(obstacleEnd)}`;
+	if (obstacleEnd !== null) return `${cause} until ${format.time(obstacleEnd)}`;
+	// Bad air with no end may only lack a forecast.
+	const isLasting = obstacle === "wet" && coversLookAhead(outlook);
+	return `${cause} ${isLasting ? "for hours" : "for now"}`;
 }
 
 function explainOpen(briefing: Briefing): string {
