@@ -7,7 +7,7 @@ import { roundPosition, type Position } from "@coatcheck/core/places/position";
 
 /**
  * Changes name, zone and weather in one step, or not at all. `isWanted` is asked
- * again at the end, since permission can go while the replies are on their way.
+ * after each reply, since permission can go while it is on its way.
  */
 export async function moveCurrentPlace(
 	services: Services,
@@ -18,6 +18,7 @@ export async function moveCurrentPlace(
 	const nearest = await services.placeSearch
 		.findNearest(roundPosition({ lat, lon }))
 		.catch(() => null);
+	if (!isWanted()) return;
 	const town: Town = {
 		...(nearest ?? {
 			region: null,

@@ -52,7 +52,11 @@ export function refreshIfDue(
 	const attempt = { at: now, position: move ?? used };
 	journey.lastAttempt = attempt;
 	const done = move
-		? moveCurrentPlace(services, move, () => journey.lastAttempt === attempt)
+		? moveCurrentPlace(
+				services,
+				move, // A later fix may have taken the move back, or started another.
+				() => journey.lastAttempt === attempt && journey.pending !== null,
+			)
 		: Promise.allSettled([shown && loadWeather(services, shown)]);
 	return { waitMs, done };
 }

@@ -4,7 +4,7 @@ import {
 	useLocationStatus,
 	type LocationState,
 } from "@/stores/location";
-import type { Fix } from "@coatcheck/core/location/planRefresh";
+import { STALE_FIX_MS, type Fix } from "@coatcheck/core/location/planRefresh";
 import { SECOND_MS } from "@coatcheck/core/time/durations";
 import { leaveCurrentLocation } from "./refresher";
 
@@ -42,8 +42,11 @@ export function watchPosition(
 
 	function handleFix(fix: Fix): void {
 		if (isStopped) return;
-		hasFix = true;
-		setState("following");
+		// An old fix is better than no place, but is no news of where we are now.
+		if (fix.ageMs <= STALE_FIX_MS) {
+			hasFix = true;
+			setState("following");
+		}
 		onFix(fix);
 	}
 

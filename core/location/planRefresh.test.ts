@@ -29,6 +29,11 @@ test.each([
 	["1,010 m", fixAt(1.01), true],
 	["2 km with a 3 km margin", fixAt(2, { accuracyKm: 3 }), false],
 	["4 km with a 3 km margin", fixAt(4, { accuracyKm: 3 }), true],
+	[
+		"110 km, 14 minutes ago, with a 12 km margin",
+		fixAt(110, { accuracyKm: 12, ageMs: 14 * MINUTE_MS }),
+		true,
+	],
 	["300 km with a 50 km margin", fixAt(300, { accuracyKm: 50 }), false],
 	["9,000 km with a 50 km margin", fixAt(9000, { accuracyKm: 50 }), true],
 	["50 km, an hour ago", fixAt(50, { ageMs: 60 * MINUTE_MS }), false],

@@ -3,8 +3,9 @@ import { MINUTE_MS } from "../time/durations";
 import { SNAPSHOT_FRESH_MS } from "../weather/snapshot";
 
 export const MOVE_KM = 1;
-export const STALE_FIX_MS = 10 * MINUTE_MS;
-const VAGUE_FIX_KM = 5;
+// An iPhone's approximate fixes come about four times an hour, good to 20 km.
+export const STALE_FIX_MS = 20 * MINUTE_MS;
+const VAGUE_FIX_KM = 20;
 const REFRESH_EVERY_MS = 30 * MINUTE_MS;
 const LEAST_GAP_MS = MINUTE_MS;
 /** Further than any road leads in a minute: a new place, not the next mile. */

@@ -7,8 +7,7 @@ const northOfBristol = (km) => ({
 	latitude: BRISTOL.latitude + km / 111.195,
 });
 
-/** Moves the browser, lets time pass, and waits for what that sets off. */
-async function travel(app, geolocation, time = "01:01") {
+async function moveBrowser(app, geolocation) {
 	await app.page.context().setGeolocation(geolocation);
 	await app.page.evaluate(
 		() =>
@@ -18,6 +17,11 @@ async function travel(app, geolocation, time = "01:01") {
 				}),
 			),
 	);
+}
+
+/** Moves the browser, lets time pass, and waits for what that sets off. */
+async function travel(app, geolocation, time = "01:01") {
+	await moveBrowser(app, geolocation);
 	await app.settle();
 	await app.page.clock.fastForward(time);
 	await app.settle();
@@ -200,4 +204,22 @@ test("a place that the server can't name shows in the device's zone, and is name
 	await page.unrouteAll();
 	await travel(app, BRISTOL);
 	await expect(app.heading("Bristol")).toBeVisible();
+});
+
+test("a fix that takes a move back stops it on its way", async ({
+	app,
+	page,
+	context,
+}) => {
+	await arrive(app);
+	const held = new Promise((resolve) =>
+		page.route("**/towns/nearest*", resolve, { times: 1 }),
+	);
+	await context.setGeolocation(TOKYO);
+	const route = await held;
+	await moveBrowser(app, BRISTOL);
+	await route.continue();
+	await app.settle();
+	await expect(app.heading("Bristol")).toBeVisible();
+	expect(app.count("/weather")).toBe(1);
 });
