@@ -5,24 +5,28 @@ import { getPaywallLink } from "@/components/plus/paywallLink";
 import { SearchField } from "@/components/search/SearchField";
 import { SearchResults } from "@/components/search/SearchResults";
 import { Notice } from "@/components/ui/Notice";
-import { useMayUse } from "@/hooks/useAccess";
+import { useAccess } from "@/hooks/useAccess";
 import { useServices } from "@/hooks/useServices";
 import { useShownPlace } from "@/hooks/useShownPlace";
 import { useLocationStatus } from "@/stores/location";
 import {
 	addPlace,
 	createPlace,
+	getReplacedPlace,
 	selectPlace,
 	setManualPlace,
 	usePlaces,
 } from "@/stores/places";
 import type { Town } from "@coatcheck/core/places/place";
+import { mayUse } from "@coatcheck/core/plus/gate";
 import { Redirect } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 
 export default function PlaceSearchScreen(): ReactNode {
 	const { now } = useServices();
-	const maySave = useMayUse("savedPlaces");
+	const access = useAccess();
+	const maySave = mayUse(access, "savedPlaces");
+	const replaced = usePlaces((places) => getReplacedPlace(places, access));
 	const hasPlace = useShownPlace() !== undefined;
 	const isLocated = useIsLocated();
 	const [wasLocated] = useState(isLocated);
@@ -48,7 +52,7 @@ export default function PlaceSearchScreen(): ReactNode {
 			if (refused) return setRefusal(refused);
 			if (!isLocated) selectPlace(place.id);
 		} else {
-			setManualPlace(place);
+			setManualPlace(place, replaced);
 		}
 		goBack();
 	}
@@ -58,6 +62,9 @@ export default function PlaceSearchScreen(): ReactNode {
 	return (
 		<Page
 			title={maySave ? "Add a place" : "Choose a place"}
+			caption={
+				replaced && !maySave ? `In place of ${replaced.name}` : undefined
+			}
 			exit={hasPlace ? "back" : undefined}
 		>
 			<SearchField text={text} onChange={handleType} />

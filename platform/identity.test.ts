@@ -25,3 +25,10 @@ test("a locked keychain never costs the id; only renewing replaces it", async ()
 		keychainAccessible: "afterFirstUnlock",
 	});
 });
+
+test("the first launch outlasts a reinstall, as the id does", async () => {
+	getItemAsync.mockResolvedValue(null);
+	expect(await identity.getFirstLaunch(5000)).toBe(5000);
+	getItemAsync.mockResolvedValue(setItemAsync.mock.lastCall[1]);
+	expect(await identity.getFirstLaunch(9000)).toBe(5000);
+});

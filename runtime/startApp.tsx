@@ -69,7 +69,12 @@ async function prepare(services: Services): Promise<void> {
 	await Promise.all([restoreState(services), loadFonts()]);
 	// The preview starts here, and not when a widget runs us headlessly.
 	if (useInstall.getState().firstLaunchAt === 0) {
-		useInstall.setState({ firstLaunchAt: services.now() });
+		const now = services.now();
+		useInstall.setState({
+			firstLaunchAt: await services.identity
+				.getFirstLaunch(now)
+				.catch(() => now),
+		});
 	}
 	startClock(services.now);
 	startWriteQueue(services);

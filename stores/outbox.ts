@@ -4,7 +4,7 @@ import { z } from "zod/v3";
 import { createSavedStore } from "./savedStore";
 
 export interface Outbox {
-	/** Each write's last answered body, as JSON. Whatever differs now is queued. */
+	/** Each write's last acknowledged body, as JSON. Whatever differs now is queued. */
 	settled: Record<string, string>;
 	/** Installs that the server has yet to delete. */
 	deletions: string[];

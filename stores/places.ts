@@ -1,6 +1,7 @@
 import { soundRows } from "@coatcheck/core/api/lenient";
 import {
 	findSaveRefusal,
+	MAX_SAVED_PLACES,
 	placeSchema,
 	type Place,
 	type Town,
@@ -81,12 +82,23 @@ export function addPlace(place: Place): string | null {
 	return refusal;
 }
 
+/** What a new manual place would replace. Places from Plus stay while there is room. */
+export function getReplacedPlace(
+	{ saved }: Places,
+	{ hasLapsed }: Access,
+): Place | undefined {
+	return hasLapsed && saved.length < MAX_SAVED_PLACES ? undefined : saved[0];
+}
+
 /** The one place of a user with neither Plus nor a position. */
-export function setManualPlace(place: Place): void {
+export function setManualPlace(
+	place: Place,
+	replaced: Place | undefined,
+): void {
 	const { saved } = usePlaces.getState();
 	const twin = saved.find((each) => findSaveRefusal([each], place) !== null);
 	if (twin) movePlace(twin.id, 0);
-	else setSaved([place, ...saved.slice(1)]);
+	else setSaved([place, ...saved.filter((each) => each !== replaced)]);
 	usePlaces.setState({ isCurrentInUse: false, selectedId: null });
 }
 

@@ -37,6 +37,11 @@ export function getPlusUntil({
 		: Date.parse(entitlement.expiresAt);
 }
 
+export function readWillRenew(): boolean {
+	const { entitlement } = usePlus.getState();
+	return Boolean(entitlement?.isPlus && entitlement.willRenew);
+}
+
 export function readStanding(): Standing {
 	return {
 		firstLaunchAt: useInstall.getState().firstLaunchAt,

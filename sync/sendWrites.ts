@@ -7,6 +7,9 @@ import { readServerCopy } from "./serverCopy";
 // The purchase goes last: it can fail by itself, when a store is down.
 const RESOURCES = ["prefs", "places", "purchase"] as const;
 
+/** Not saved: the fault may be the server's, so the next launch tries once more. */
+const refused = new Map<string, string>();
+
 /** Sends the first queued write. False when none is left; rejects to be tried later. */
 export async function sendNextWrite({
 	backend,
@@ -28,10 +31,10 @@ export async function sendNextWrite({
 	const copy = readServerCopy();
 	if (!copy) return false;
 
-	const install = { installId, ...copy.install };
-	if (settled.install !== JSON.stringify(install)) {
+	const { install } = copy;
+	if (isQueued("install", install)) {
 		await settle("install", install, async () => {
-			const { isNew } = await backend.register(install);
+			const { isNew } = await backend.register({ installId, ...install });
 			// The answer that said "new" may have been lost on an earlier try.
 			if (isNew || settled.install === undefined)
 				useOutbox.setState({ settled: {} });
@@ -41,12 +44,19 @@ export async function sendNextWrite({
 
 	for (const name of RESOURCES) {
 		const body = copy[name];
-		if (body && settled[name] !== JSON.stringify(body)) {
+		if (body && isQueued(name, body)) {
 			await settle(name, body, () => backend.replace(installId, name, body));
 			return true;
 		}
 	}
 	return false;
+}
+
+function isQueued(name: string, body: object): boolean {
+	const json = JSON.stringify(body);
+	return (
+		json !== useOutbox.getState().settled[name] && json !== refused.get(name)
+	);
 }
 
 async function settle(
@@ -65,7 +75,11 @@ async function settle(
 			error instanceof ApiError && error.code === UNKNOWN_INSTALL;
 		if (isForgotten) useOutbox.setState({ settled: {} });
 		if (isForgotten || !isInvalid(error)) throw error;
+		refused.set(name, JSON.stringify(body));
+		return;
 	}
+	// Delete all data may have come meanwhile, and made this an old install's answer.
+	if (useOutbox.getState().deletions.length > 0) return;
 	useOutbox.setState(({ settled }) => ({
 		settled: { ...settled, [name]: JSON.stringify(body) },
 	}));

@@ -2,17 +2,16 @@ import { queryClient } from "@/queries/client";
 import { readSnapshot } from "@/queries/weather";
 import { useInstall } from "@/stores/install";
 import { listPlaces, usePlaces } from "@/stores/places";
-import { readStanding, usePlus } from "@/stores/plus";
+import { readStanding, readWillRenew, usePlus } from "@/stores/plus";
 import { useSettings } from "@/stores/settings";
 import type { WidgetFacts } from "@coatcheck/core/widgets/facts";
 import { shallow } from "zustand/shallow";
 
 export function readWidgetFacts(): WidgetFacts {
-	const { entitlement } = usePlus.getState();
 	const places = listPlaces(usePlaces.getState());
 	return {
 		...readStanding(),
-		willRenew: Boolean(entitlement?.isPlus && entitlement.willRenew),
+		willRenew: readWillRenew(),
 		prefs: useSettings.getState(),
 		places,
 		snapshots: Object.fromEntries(

@@ -12,7 +12,11 @@ import { GlanceSlot } from "@/components/hourly/GlanceSlot";
 import { WithShownPlace } from "@/components/location/WithShownPlace";
 import type { ReactNode } from "react";
 
-const TemperatureGlance = lazyScreen(() => import("@/components/hourly/charts").then((charts) => charts.TemperatureGlance));
+const TemperatureGlance = lazyScreen(() =>
+	import("@/components/hourly/charts").then(
+		(charts) => charts.TemperatureGlance,
+	),
+);
 
 export default function HomeScreen(): ReactNode {
 	return (
@@ -37,7 +41,9 @@ export default function HomeScreen(): ReactNode {
 									<>
 										<ChangesAhead briefing={data.briefing} />
 										<OutfitStages briefing={data.briefing} />
-										<GlanceSlot><TemperatureGlance briefing={data.briefing} /></GlanceSlot>
+										<GlanceSlot>
+											<TemperatureGlance briefing={data.briefing} />
+										</GlanceSlot>
 										<Attribution {...data} />
 									</>
 								}

@@ -3,6 +3,8 @@ import { useTheme } from "@/components/ui/theme";
 import { useStorageHealth } from "@/stores/storageHealth";
 import type { PropsWithChildren, ReactNode } from "react";
 import {
+	KeyboardAvoidingView,
+	Platform,
 	StyleSheet,
 	View,
 	type ScrollViewProps,
@@ -33,7 +35,13 @@ export function PageFrame({
 					<Notice text="Changes can't be saved on this device. Free some storage to keep them." />
 				</View>
 			)}
-			{children}
+			{/* On iOS the scroll area makes room for the keyboard by itself. */}
+			<KeyboardAvoidingView
+				behavior={Platform.select({ android: "padding" })}
+				style={styles.frame}
+			>
+				{children}
+			</KeyboardAvoidingView>
 		</SafeAreaView>
 	);
 }

@@ -37,7 +37,7 @@ export function PageHeader({
 	const words = title !== undefined && (
 		<>
 			<View style={styles.line}>
-				<Label role="heading" size="title" numberOfLines={1}>
+				<Label role="heading" size="title" numberOfLines={2} isCentered>
 					{title}
 				</Label>
 				{titleAction && <Icon name="keyboard-arrow-down" size={22} />}

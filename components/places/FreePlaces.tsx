@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/Notice";
 import { TextLink } from "@/components/ui/TextLink";
 import { useAccess } from "@/hooks/useAccess";
 import { useSelectablePlaces } from "@/hooks/useShownPlace";
-import { usePlaces } from "@/stores/places";
+import { getReplacedPlace, usePlaces } from "@/stores/places";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { PlaceHeading } from "./PlaceHeading";
@@ -15,7 +15,9 @@ import { PlaceRow } from "./PlaceRow";
 
 /** Places without Plus: the one in use, and any that a lapsed plan left behind. */
 export function FreePlaces(): ReactNode {
-	const { isPreview, hasLapsed } = useAccess();
+	const access = useAccess();
+	const { isPreview, hasLapsed } = access;
+	const replaced = usePlaces((places) => getReplacedPlace(places, access));
 	const open = useSelectablePlaces();
 	const saved = usePlaces((places) => places.saved);
 	const locked = saved.filter((place) => !open.includes(place));
@@ -56,7 +58,7 @@ export function FreePlaces(): ReactNode {
 				<>
 					<TextLink
 						size="title"
-						label={first ? `Replace ${first.name}` : "Choose a place"}
+						label={replaced ? `Replace ${replaced.name}` : "Choose a place"}
 						onPress={() => router.push("/search")}
 					/>
 					<UseMyLocation />

@@ -46,6 +46,17 @@ export function getAccess(standing: Standing, now: number): Access {
 	};
 }
 
+/** The app is rarely open at a renewal, so widgets and taps take one on trust. */
+export function getAccessUntilRecheck(
+	standing: Standing & { willRenew: boolean },
+	now: number,
+): Access {
+	return getAccess(
+		standing.willRenew ? { ...standing, plusUntil: Infinity } : standing,
+		now,
+	);
+}
+
 /** Answers every "may this user…", for the app and the server. */
 export function mayUse(access: Access, feature: Feature): boolean {
 	return access.isPlus || (access.isPreview && OPEN_DURING_PREVIEW[feature]);

@@ -1,10 +1,9 @@
 import type { Place } from "../places/place";
 import {
-	getAccess,
+	getAccessUntilRecheck,
 	getLinkedPlace,
 	mayUse,
 	sortPlaces,
-	type Access,
 	type Standing,
 } from "../plus/gate";
 import type { DisplayPrefs } from "../prefs/display";
@@ -27,19 +26,11 @@ export const CURRENT_PLACE: WidgetChoice = {
 	name: "Current place",
 };
 
-/** The app is rarely open at a renewal, so only the store's word ends such a Plus. */
-export function getWidgetAccess(facts: WidgetFacts, time: number): Access {
-	return getAccess(
-		facts.willRenew ? { ...facts, plusUntil: Infinity } : facts,
-		time,
-	);
-}
-
 export function listWidgetChoices(
 	facts: WidgetFacts,
 	time: number,
 ): WidgetChoice[] {
-	if (!mayUse(getWidgetAccess(facts, time), "widgetPerPlace"))
+	if (!mayUse(getAccessUntilRecheck(facts, time), "widgetPerPlace"))
 		return [CURRENT_PLACE];
 	const saved = sortPlaces(facts.places).filter(
 		(place) => !place.isCurrentLocation,
@@ -53,7 +44,7 @@ export function getWidgetPlace(
 	choiceId: string,
 	time: number,
 ): Place | undefined {
-	const access = getWidgetAccess(facts, time);
+	const access = getAccessUntilRecheck(facts, time);
 	return mayUse(access, "widget")
 		? getLinkedPlace(access, facts.places, choiceId)
 		: undefined;

@@ -184,3 +184,15 @@ for (const [colorScheme, theme, ground] of [
 		await expect(page.locator("html")).toHaveCSS("background-color", ground);
 	});
 }
+
+test("the web release offers no notification controls, and says why", async ({
+	app,
+	page,
+}) => {
+	await openNow(app, { path: "/places" });
+	await expect(app.row("Bristol")).toBeVisible();
+	await expect(page.getByRole("switch")).toHaveCount(0);
+	await app.tab("Settings").click();
+	await app.button("Notifications: In the phone app").click();
+	await expect(app.text("Not in a browser")).toBeVisible();
+});

@@ -59,3 +59,20 @@ test("without Plus, a new manual place replaces the old one", async ({
 		{ name: "Paris" },
 	]);
 });
+
+test("a lapsed subscriber keeps the saved place on choosing another", async ({
+	app,
+	page,
+}) => {
+	await page.getByLabel("Town or city").fill("rome");
+	await app.button(/^Rome/).click();
+	await app.setSwitch("Plus", "Lapsed");
+	await app.goTo("/search");
+	await page.getByLabel("Town or city").fill("paris");
+	await app.button(/^Paris/).click();
+	await expect(app.heading("Paris")).toBeVisible();
+	expect((await app.readStore("places")).saved).toMatchObject([
+		{ name: "Paris" },
+		{ name: "Rome" },
+	]);
+});

@@ -4,10 +4,9 @@ import { loadFonts } from "@/components/ui/fonts";
 import { Label } from "@/components/ui/Label";
 import { ThemeProvider, useTheme } from "@/components/ui/theme";
 import type { Services } from "@/services/Services";
-import { mayUse } from "@coatcheck/core/plus/gate";
+import { getAccessUntilRecheck, mayUse } from "@coatcheck/core/plus/gate";
 import {
 	CURRENT_PLACE,
-	getWidgetAccess,
 	listWidgetChoices,
 } from "@coatcheck/core/widgets/facts";
 import { StatusBar } from "expo-status-bar";
@@ -66,7 +65,7 @@ function Choices({ services, ...widget }: PlacePickerProps): ReactNode {
 				))}
 			</View>
 			<Label tone="grey">
-				{mayUse(getWidgetAccess(facts, now), "widgetPerPlace")
+				{mayUse(getAccessUntilRecheck(facts, now), "widgetPerPlace")
 					? "Places that you save in Coatcheck appear here."
 					: "With Coatcheck Plus, each widget can show its own place."}
 			</Label>

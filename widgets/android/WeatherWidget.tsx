@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { FlexWidget, SvgWidget, TextWidget } from "react-native-android-widget";
 import { drawSymbol } from "./drawings";
 
-/** The names of the font files in app.json. */
+/** The names of the font files in app.config.ts. */
 const TEXT_FONT = "PublicSans_400Regular";
 const WEATHER_FONT = "weathericons-regular-webfont";
 

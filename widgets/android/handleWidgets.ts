@@ -13,7 +13,7 @@ import {
 } from "./choices";
 import { drawWidget } from "./drawWidget";
 
-/** As in app.json. Their layout follows their size, not their name. */
+/** As in app.config.ts. Their layout follows their size, not their name. */
 const WIDGET_NAMES = ["SmallWidget", "MediumWidget"];
 
 /** Runs without any screen when a widget is added, resized, due or removed. */
