@@ -14,7 +14,7 @@ import type { Services } from "@/services/Services";
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("This build was made without EXPO_PUBLIC_API_URL");
 
-const server = connectToServer(createHttpClient(apiUrl, identity));
+const server = connectToServer(() => createHttpClient(apiUrl, identity));
 
 const services: Services = {
 	...server,

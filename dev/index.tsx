@@ -11,7 +11,7 @@ import { readDevClock } from "./app/launch";
 
 startApp(
 	{
-		...connectToServer(devHttp),
+		...connectToServer(() => devHttp),
 		now: readDevClock,
 		identity,
 		locator: devLocator,

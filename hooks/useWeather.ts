@@ -15,6 +15,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useIsOnline } from "./useDeviceSignals";
 import { useServices } from "./useServices";
+import { useWasShown } from "./useWasShown";
 
 export interface WeatherData {
 	briefing: Briefing;
@@ -39,8 +40,9 @@ export function useWeather(place: Place): Weather {
 	const hasMoveFailed =
 		useLocationStatus((status) => status.hasMoveFailed) &&
 		place.isCurrentLocation;
-	const weatherResult = useQuery(weatherQuery(services, place));
-	const airResult = useQuery(airQuery(services, place));
+	const enabled = useWasShown();
+	const weatherResult = useQuery({ ...weatherQuery(services, place), enabled });
+	const airResult = useQuery({ ...airQuery(services, place), enabled });
 
 	const snapshot = weatherResult.data;
 	const air = toAirReport(airResult);

@@ -16,14 +16,20 @@ export type ServerServices = Pick<
 >;
 
 /** The services that our server provides. */
-export function connectToServer(http: AxiosInstance): ServerServices {
+export function connectToServer(
+	createClient: () => AxiosInstance,
+): ServerServices {
+	// On first use: a launch from a fresh snapshot need not even load axios.
+	let client: AxiosInstance | undefined;
+	const http = (): AxiosInstance => (client ??= createClient());
+
 	async function getAt<Reply>(
 		path: string,
 		query: Position,
 		schema: Parser<Reply>,
 	): Promise<Reply> {
 		const params = { ...query, ...roundPosition(query) };
-		return schema.parse((await http.get(path, { params })).data);
+		return schema.parse((await http().get(path, { params })).data);
 	}
 
 	return {
@@ -34,7 +40,7 @@ export function connectToServer(http: AxiosInstance): ServerServices {
 			findNearest: (position) =>
 				getAt("/towns/nearest", position, nearestTownReplySchema),
 			async search(q, signal) {
-				const { data } = await http.get("/towns", { params: { q }, signal });
+				const { data } = await http().get("/towns", { params: { q }, signal });
 				return townsReplySchema.parse(data);
 			},
 		},
@@ -42,7 +48,7 @@ export function connectToServer(http: AxiosInstance): ServerServices {
 			getAirQuality: (position) =>
 				getAt("/air-quality", position, airReportSchema),
 			async register(install) {
-				const { status } = await http.post(
+				const { status } = await http().post(
 					"/installs",
 					install,
 					writeAs(install.installId),
@@ -50,14 +56,14 @@ export function connectToServer(http: AxiosInstance): ServerServices {
 				return { isNew: status === 201 };
 			},
 			async replace(installId, name, body) {
-				await http.put(
+				await http().put(
 					`/installs/${installId}/${name}`,
 					body,
 					writeAs(installId),
 				);
 			},
 			async deleteInstall(installId) {
-				await http.delete(`/installs/${installId}`, writeAs(installId));
+				await http().delete(`/installs/${installId}`, writeAs(installId));
 			},
 		},
 	};

@@ -7,6 +7,7 @@ import { queryClient } from "@/queries/client";
 import type { Services } from "@/services/Services";
 import { startClock } from "@/stores/clock";
 import { useInstall } from "@/stores/install";
+import { useIsWarm } from "@/stores/warmUp";
 import { startWriteQueue } from "@/sync/writeQueue";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { registerRootComponent } from "expo";
@@ -83,7 +84,8 @@ async function prepare(services: Services): Promise<void> {
 }
 
 /** With Home on screen, gets the other screens ready. */
-function warmUp(): void {
+async function warmUp(): Promise<void> {
 	for (const route of routes.keys()) routes(route);
-	preloadScreens();
+	await preloadScreens();
+	useIsWarm.setState(true, true);
 }

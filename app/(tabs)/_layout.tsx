@@ -1,30 +1,40 @@
-import { TabBar } from "@/components/frame/TabBar";
-import { useTheme } from "@/components/ui/theme";
+import { TabBar, TABS } from "@/components/frame/TabBar";
+import { TabScene } from "@/components/frame/TabScene";
 import { useBackKey } from "@/components/keyboard/useKeys";
-import { router, useIsFocused } from "expo-router";
-import { Tabs } from "expo-router/js-tabs";
-import type { PropsWithChildren, ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { useTheme } from "@/components/ui/theme";
+import { router } from "expo-router";
+import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+const TRIGGERS = TABS.map(({ label, href }) => ({
+	type: "internal" as const,
+	name: label,
+	href,
+}));
 
 export default function TabsLayout(): ReactNode {
-	const { colors, isWide } = useTheme();
+	const { isWide } = useTheme();
+	const { NavigationContent } = useTabsWithTriggers({ triggers: TRIGGERS });
 	useBackKey(goHome);
 	return (
-		<Tabs
-			screenOptions={{
-				headerShown: false,
-				tabBarPosition: isWide ? "left" : "bottom",
-				sceneStyle: { backgroundColor: colors.paper },
-			}}
-			screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-			tabBar={({ state, navigation }) => (
-				<TabBar
-					routes={state.routeNames}
-					activeRoute={state.routes[state.index]?.name}
-					onSelect={(route) => navigation.navigate(route)}
+		<NavigationContent>
+			<View style={[styles.fill, isWide && styles.beside]}>
+				<TabSlot
+					style={styles.fill}
+					detachInactiveScreens={false}
+					renderFn={(tab, { isFocused, loaded }) => (
+						<TabScene
+							isShown={isFocused}
+							wasShown={isFocused || Boolean(loaded)}
+						>
+							{tab.render()}
+						</TabScene>
+					)}
 				/>
-			)}
-		/>
+				<TabBar />
+			</View>
+		</NavigationContent>
 	);
 }
 
@@ -32,15 +42,7 @@ function goHome(): void {
 	router.navigate("/");
 }
 
-/** A browser only stacks the other tabs behind, where a keyboard still finds them. */
-function TabScene({ children }: PropsWithChildren): ReactNode {
-	const isHidden = !useIsFocused() && Platform.OS === "web";
-	return (
-		<View style={isHidden ? styles.hidden : styles.scene}>{children}</View>
-	);
-}
-
 const styles = StyleSheet.create({
-	scene: { flex: 1 },
-	hidden: { display: "none" },
+	fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+	beside: { flexDirection: "row-reverse" },
 });

@@ -3,9 +3,9 @@ import { Attribution } from "@/components/home/Attribution";
 import { WithShownPlace } from "@/components/location/WithShownPlace";
 import { WeatherPage } from "@/components/weather/WeatherPage";
 import { FORECAST_DAYS } from "@coatcheck/core/weather/snapshot";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
-export default function ForecastScreen(): ReactNode {
+export default memo(function ForecastScreen(): ReactNode {
 	return (
 		<WithShownPlace>
 			{(place) => (
@@ -24,4 +24,4 @@ export default function ForecastScreen(): ReactNode {
 			)}
 		</WithShownPlace>
 	);
-}
+});

@@ -10,7 +10,7 @@ import { HomePage } from "@/components/home/HomePage";
 import { OutfitStages } from "@/components/home/OutfitStages";
 import { GlanceSlot } from "@/components/hourly/GlanceSlot";
 import { WithShownPlace } from "@/components/location/WithShownPlace";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 const TemperatureGlance = lazyScreen(() =>
 	import("@/components/hourly/charts").then(
@@ -18,7 +18,7 @@ const TemperatureGlance = lazyScreen(() =>
 	),
 );
 
-export default function HomeScreen(): ReactNode {
+export default memo(function HomeScreen(): ReactNode {
 	return (
 		<WithShownPlace>
 			{(place) => (
@@ -54,4 +54,4 @@ export default function HomeScreen(): ReactNode {
 			)}
 		</WithShownPlace>
 	);
-}
+});

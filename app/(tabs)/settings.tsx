@@ -7,9 +7,9 @@ import { Label } from "@/components/ui/Label";
 import { ValueRow } from "@/components/ui/ValueRow";
 import Constants from "expo-constants";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
-export default function SettingsScreen(): ReactNode {
+export default memo(function SettingsScreen(): ReactNode {
 	return (
 		<Page title="Settings">
 			<PlanRow />
@@ -27,4 +27,4 @@ export default function SettingsScreen(): ReactNode {
 			</Label>
 		</Page>
 	);
-}
+});

@@ -1,7 +1,12 @@
 import { Notice } from "@/components/ui/Notice";
 import { useTheme } from "@/components/ui/theme";
 import { useStorageHealth } from "@/stores/storageHealth";
-import type { PropsWithChildren, ReactNode } from "react";
+import {
+	createContext,
+	use,
+	type PropsWithChildren,
+	type ReactNode,
+} from "react";
 import {
 	KeyboardAvoidingView,
 	Platform,
@@ -10,11 +15,14 @@ import {
 	type ScrollViewProps,
 	type ViewStyle,
 } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeAreaView, type Edges } from "react-native-safe-area-context";
 import { PageHeader, type PageHeaderProps } from "./PageHeader";
 import { ScrollArea } from "./ScrollArea";
 
 const COLUMN_WIDTH = 560;
+
+/** The screen edges that a page touches: all, unless it is a tab. */
+export const PageEdges = createContext<Edges | undefined>(undefined);
 
 /** The background, the safe area and the header. For a page that scrolls itself. */
 export function PageFrame({
@@ -27,6 +35,7 @@ export function PageFrame({
 	return (
 		<SafeAreaView
 			role="main"
+			edges={use(PageEdges)}
 			style={[styles.frame, { backgroundColor: colors.paper }]}
 		>
 			<PageHeader {...header} />

@@ -1,58 +1,55 @@
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTabTrigger } from "expo-router/ui";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-const TABS: { route: string; label: string; icon: IconName }[] = [
-	{ route: "index", label: "Home", icon: "checkroom" },
-	{ route: "forecast", label: "Forecast", icon: "calendar-today" },
-	{ route: "places", label: "Places", icon: "place" },
-	{ route: "settings", label: "Settings", icon: "settings" },
-];
-
-interface TabBarProps {
-	routes: string[];
-	activeRoute: string | undefined;
-	onSelect(route: string): void;
+interface Tab {
+	label: string;
+	href: string;
+	icon: IconName;
 }
 
+export const TABS: Tab[] = [
+	{ label: "Home", href: "/", icon: "checkroom" },
+	{ label: "Forecast", href: "/forecast", icon: "calendar-today" },
+	{ label: "Places", href: "/places", icon: "place" },
+	{ label: "Settings", href: "/settings", icon: "settings" },
+];
+
 /** Along the bottom, or a rail on wide screens. */
-export function TabBar({
-	routes,
-	activeRoute,
-	onSelect,
-}: TabBarProps): ReactNode {
-	const { colors, isWide } = useTheme();
+export function TabBar(): ReactNode {
+	const { isWide } = useTheme();
 	return (
 		<SafeAreaView
 			role="tablist"
 			edges={isWide ? ["top", "left"] : ["bottom", "left", "right"]}
-			style={[
-				isWide ? styles.rail : styles.bar,
-				{ backgroundColor: colors.paper },
-			]}
+			style={isWide ? styles.rail : styles.bar}
 		>
-			{TABS.filter(({ route }) => routes.includes(route)).map(
-				({ route, label, icon }) => (
-					<Touchable
-						key={route}
-						role="tab"
-						label={label}
-						aria-selected={route === activeRoute}
-						onPress={() => onSelect(route)}
-						style={styles.tab}
-					>
-						<Icon
-							name={icon}
-							size={36}
-							tone={route === activeRoute ? "ink" : "grey"}
-						/>
-					</Touchable>
-				),
-			)}
+			{TABS.map((tab) => (
+				<TabButton key={tab.label} {...tab} />
+			))}
 		</SafeAreaView>
+	);
+}
+
+function TabButton({ label, icon }: Tab): ReactNode {
+	const {
+		switchTab,
+		triggerProps: { isFocused },
+	} = useTabTrigger({ name: label });
+	return (
+		<Touchable
+			role="tab"
+			label={label}
+			aria-selected={isFocused}
+			onPress={() => switchTab(label, {})}
+			style={styles.tab}
+		>
+			<Icon name={icon} size={36} tone={isFocused ? "ink" : "grey"} />
+		</Touchable>
 	);
 }
 

@@ -6,8 +6,8 @@ type Loader<Props> = () => Promise<ComponentType<Props>>;
 const preloads: (() => Promise<unknown>)[] = [];
 
 /** Fetches every lazy screen, so that it opens at once, and offline too. */
-export function preloadScreens(): void {
-	void Promise.allSettled(preloads.map((preload) => preload()));
+export async function preloadScreens(): Promise<void> {
+	await Promise.allSettled(preloads.map((preload) => preload()));
 }
 
 /**

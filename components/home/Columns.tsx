@@ -1,5 +1,5 @@
 import { useTheme } from "@/components/ui/theme";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 interface ColumnsProps {
@@ -10,13 +10,15 @@ interface ColumnsProps {
 /** Now above later on a phone; side by side on wide screens. */
 export function Columns({ now, later }: ColumnsProps): ReactNode {
 	const { isWide, scale } = useTheme();
+	// The four answers don't wait for what stands below them.
+	const isComplete = useDeferredValue(true, false);
 	return (
 		<View style={[isWide && styles.row, { gap: (isWide ? 44 : 22) * scale }]}>
 			<View style={[isWide && styles.column, { gap: 12 * scale }]}>{now}</View>
 			<View
 				style={[isWide && [styles.column, styles.lowered], { gap: 22 * scale }]}
 			>
-				{later}
+				{isComplete && later}
 			</View>
 		</View>
 	);

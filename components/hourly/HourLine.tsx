@@ -8,7 +8,7 @@ import {
 	type HourRow,
 } from "@coatcheck/core/hourly/rows";
 import { findSlotIndex } from "@coatcheck/core/hourly/slots";
-import { memo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useColumnStyle } from "@/components/frame/Page";
@@ -33,7 +33,10 @@ export const HourLine = memo(function HourLine({
 		chosen,
 		(time) => rows[findSlotIndex(rows, time)] === row,
 	);
-	const brief = { ...row, advice: row.shortAdvice ?? row.advice };
+	const brief = useMemo(
+		() => ({ ...row, advice: row.shortAdvice ?? row.advice }),
+		[row],
+	);
 	const longestTime = Math.max(...rows.map(({ time }) => time.length));
 	return (
 		<View style={column}>
@@ -59,11 +62,18 @@ export const HourLine = memo(function HourLine({
 				>
 					{row.time}
 				</Label>
-				<View style={[styles.words, { flexBasis: 140 * textScale }]}>
-					<Label size="title">{sayValue(row)}</Label>
-					<Label tone="grey">{sayMeaning(brief)}</Label>
-				</View>
+				<Words row={brief} />
 			</Touchable>
+		</View>
+	);
+});
+
+const Words = memo(function Words({ row }: { row: HourRow }): ReactNode {
+	const { textScale } = useTheme();
+	return (
+		<View style={[styles.words, { flexBasis: 140 * textScale }]}>
+			<Label size="title">{sayValue(row)}</Label>
+			<Label tone="grey">{sayMeaning(row)}</Label>
 		</View>
 	);
 });

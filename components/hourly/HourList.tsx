@@ -24,14 +24,14 @@ interface HourListProps {
 	footer: ReactElement;
 }
 
-/** The page's scrolling body. On a change of tab, the header is drawn first. */
+/** The page's scrolling body. On opening and on a change of tab, the header is drawn first. */
 export function HourList({
 	rows: wanted,
 	chosen,
 	header,
 	footer,
 }: HourListProps): ReactNode {
-	const rows = useDeferredValue(wanted);
+	const rows = useDeferredValue(wanted, null);
 	const renderRow = useCallback<ListRenderItem<HourRow>>(
 		({ item }) => rows && <HourLine row={item} rows={rows} chosen={chosen} />,
 		[rows, chosen],

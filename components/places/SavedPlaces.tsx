@@ -1,12 +1,9 @@
 import type { Place } from "@coatcheck/core/places/place";
-import { useDeferredValue, useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { DraggableRows } from "./DraggableRows";
-import {
-	ROW_GAP,
-	SavedPlaceRow,
-	type SavedPlaceRowProps,
-} from "./SavedPlaceRow";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ROW_PADDING, SavedPlaceRow } from "./SavedPlaceRow";
+import { useSorting } from "./useDragToSort";
 
 interface SavedPlacesProps {
 	places: Place[];
@@ -15,23 +12,28 @@ interface SavedPlacesProps {
 
 export function SavedPlaces({ places, onRemove }: SavedPlacesProps): ReactNode {
 	const [movingId, setMovingId] = useState<string | null>(null);
-	// Starting the gesture libraries takes longer than drawing the list, so it comes second.
-	const isDraggable = useDeferredValue(places.length > 1, false);
-	const rows = places.map((place, index): SavedPlaceRowProps => ({
-		place,
-		index,
-		count: places.length,
-		isMoving: place.id === movingId,
-		onMoving: (isMoving) => setMovingId(isMoving ? place.id : null),
-		onRemove: () => onRemove(place),
-	}));
-
-	if (isDraggable) return <DraggableRows rows={rows} />;
+	const sorting = useSorting(places.map(({ id }) => id));
 	return (
-		<View style={{ gap: ROW_GAP }}>
-			{rows.map((row) => (
-				<SavedPlaceRow key={row.place.id} {...row} />
+		<GestureHandlerRootView style={styles.list}>
+			{places.map((place, index) => (
+				<SavedPlaceRow
+					key={place.id}
+					place={place}
+					index={index}
+					count={places.length}
+					sorting={sorting}
+					isMoving={place.id === movingId}
+					onMoving={(isMoving) => setMovingId(isMoving ? place.id : null)}
+					onRemove={() => onRemove(place)}
+				/>
 			))}
-		</View>
+		</GestureHandlerRootView>
 	);
 }
+
+const styles = StyleSheet.create({
+	list: {
+		marginVertical: -ROW_PADDING.paddingVertical,
+		marginHorizontal: -ROW_PADDING.paddingHorizontal,
+	},
+});

@@ -27,7 +27,7 @@ export const findToggle = (app, name) =>
 export const findTimeField = (app, name) =>
 	app.page.getByRole("textbox", { name, exact: true });
 
-/** Two or more saved places are drawn plain first, and then again to take drags. */
+/** The gesture library attaches a moment after the rows are drawn. */
 export const waitForHandles = (app) =>
 	expect(
 		app
