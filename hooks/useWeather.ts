@@ -15,7 +15,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useIsOnline } from "./useDeviceSignals";
 import { useServices } from "./useServices";
-import { useWasShown } from "./useWasShown";
+
+/** After a failure, planRefresh or the user tries again, not each new screen. */
+const NO_RETRY_ON_MOUNT = {
+	retryOnMount: false,
+	refetchOnMount: (query: { state: { status: string } }) =>
+		query.state.status !== "error",
+};
 
 export interface WeatherData {
 	briefing: Briefing;
@@ -40,9 +46,15 @@ export function useWeather(place: Place): Weather {
 	const hasMoveFailed =
 		useLocationStatus((status) => status.hasMoveFailed) &&
 		place.isCurrentLocation;
-	const enabled = useWasShown();
-	const weatherResult = useQuery({ ...weatherQuery(services, place), enabled });
-	const airResult = useQuery({ ...airQuery(services, place), enabled });
+
+	const weatherResult = useQuery({
+		...weatherQuery(services, place),
+		...NO_RETRY_ON_MOUNT,
+	});
+	const airResult = useQuery({
+		...airQuery(services, place),
+		...NO_RETRY_ON_MOUNT,
+	});
 
 	const snapshot = weatherResult.data;
 	const air = toAirReport(airResult);

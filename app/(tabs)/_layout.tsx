@@ -2,20 +2,27 @@ import { TabBar, TABS } from "@/components/frame/TabBar";
 import { TabScene } from "@/components/frame/TabScene";
 import { useBackKey } from "@/components/keyboard/useKeys";
 import { useTheme } from "@/components/ui/theme";
+import { useAheadOfAddress } from "@/hooks/useAheadOfAddress";
 import { router } from "expo-router";
 import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-const TRIGGERS = TABS.map(({ label, href }) => ({
+const TRIGGERS = TABS.map(({ route, href }) => ({
 	type: "internal" as const,
-	name: label,
+	name: route,
 	href,
 }));
 
 export default function TabsLayout(): ReactNode {
 	const { isWide } = useTheme();
-	const { NavigationContent } = useTabsWithTriggers({ triggers: TRIGGERS });
+	const { NavigationContent, state, navigation } = useTabsWithTriggers({
+		triggers: TRIGGERS,
+	});
+	const [shown, show] = useAheadOfAddress(
+		state.routes[state.index]?.name ?? "index",
+		(route) => navigation.jumpTo(route),
+	);
 	useBackKey(goHome);
 	return (
 		<NavigationContent>
@@ -23,16 +30,13 @@ export default function TabsLayout(): ReactNode {
 				<TabSlot
 					style={styles.fill}
 					detachInactiveScreens={false}
-					renderFn={(tab, { isFocused, loaded }) => (
-						<TabScene
-							isShown={isFocused}
-							wasShown={isFocused || Boolean(loaded)}
-						>
+					renderFn={(tab, { loaded }) => (
+						<TabScene isShown={tab.route.name === shown} wasShown={loaded}>
 							{tab.render()}
 						</TabScene>
 					)}
 				/>
-				<TabBar />
+				<TabBar shown={shown} onChoose={show} />
 			</View>
 		</NavigationContent>
 	);

@@ -1,26 +1,36 @@
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
-import { useTabTrigger } from "expo-router/ui";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 interface Tab {
+	route: string;
 	label: string;
 	href: string;
 	icon: IconName;
 }
 
 export const TABS: Tab[] = [
-	{ label: "Home", href: "/", icon: "checkroom" },
-	{ label: "Forecast", href: "/forecast", icon: "calendar-today" },
-	{ label: "Places", href: "/places", icon: "place" },
-	{ label: "Settings", href: "/settings", icon: "settings" },
+	{ route: "index", label: "Home", href: "/", icon: "checkroom" },
+	{
+		route: "forecast",
+		label: "Forecast",
+		href: "/forecast",
+		icon: "calendar-today",
+	},
+	{ route: "places", label: "Places", href: "/places", icon: "place" },
+	{ route: "settings", label: "Settings", href: "/settings", icon: "settings" },
 ];
 
+interface TabBarProps {
+	shown: string;
+	onChoose(route: string): void;
+}
+
 /** Along the bottom, or a rail on wide screens. */
-export function TabBar(): ReactNode {
+export function TabBar({ shown, onChoose }: TabBarProps): ReactNode {
 	const { isWide } = useTheme();
 	return (
 		<SafeAreaView
@@ -28,28 +38,19 @@ export function TabBar(): ReactNode {
 			edges={isWide ? ["top", "left"] : ["bottom", "left", "right"]}
 			style={isWide ? styles.rail : styles.bar}
 		>
-			{TABS.map((tab) => (
-				<TabButton key={tab.label} {...tab} />
+			{TABS.map(({ route, label, icon }) => (
+				<Touchable
+					key={route}
+					role="tab"
+					label={label}
+					aria-selected={route === shown}
+					onPress={() => onChoose(route)}
+					style={styles.tab}
+				>
+					<Icon name={icon} size={36} tone={route === shown ? "ink" : "grey"} />
+				</Touchable>
 			))}
 		</SafeAreaView>
-	);
-}
-
-function TabButton({ label, icon }: Tab): ReactNode {
-	const {
-		switchTab,
-		triggerProps: { isFocused },
-	} = useTabTrigger({ name: label });
-	return (
-		<Touchable
-			role="tab"
-			label={label}
-			aria-selected={isFocused}
-			onPress={() => switchTab(label, {})}
-			style={styles.tab}
-		>
-			<Icon name={icon} size={36} tone={isFocused ? "ink" : "grey"} />
-		</Touchable>
 	);
 }
 

@@ -1,5 +1,4 @@
 import { useTheme } from "@/components/ui/theme";
-import { WasShownContext } from "@/hooks/useWasShown";
 import { useIsWarm } from "@/stores/warmUp";
 import {
 	useDeferredValue,
@@ -27,14 +26,10 @@ export function TabScene({
 }: TabSceneProps): ReactNode {
 	const { isWide } = useTheme();
 	const isWarm = useDeferredValue(useIsWarm(), false);
-	if (!wasShown && !isWarm) return null;
+	if (!isShown && !wasShown && !isWarm) return null;
 	return (
 		<View style={isShown ? styles.shown : styles.hidden}>
-			<WasShownContext value={wasShown}>
-				<PageEdges value={isWide ? BESIDE_RAIL : ABOVE_BAR}>
-					{children}
-				</PageEdges>
-			</WasShownContext>
+			<PageEdges value={isWide ? BESIDE_RAIL : ABOVE_BAR}>{children}</PageEdges>
 		</View>
 	);
 }
