@@ -1,12 +1,12 @@
 import { z } from "zod/v3";
 
-export const airLevelSchema = z.union([
-	z.literal(1),
-	z.literal(2),
-	z.literal(3),
-	z.literal(4),
-	z.literal(5),
-]);
+export const airLevelSchema = z.nativeEnum({
+	good: 1,
+	fair: 2,
+	moderate: 3,
+	poor: 4,
+	veryPoor: 5,
+} as const);
 export type AirLevel = z.infer<typeof airLevelSchema>;
 
 export const MODERATE_AIR = 3;

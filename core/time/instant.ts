@@ -3,7 +3,11 @@ import { z } from "zod/v3";
 /** Instants are ISO text on the wire and in storage, epoch ms everywhere else. */
 export const instantSchema = z
 	.string()
-	.datetime({ offset: true, message: "Expected an ISO time with an offset" })
+	// Not .datetime(), which builds this pattern anew for every value.
+	.regex(
+		z.datetimeRegex({ offset: true }),
+		"Expected an ISO time with an offset",
+	)
 	.refine((text) => !Number.isNaN(Date.parse(text)), "Not a real time");
 
 export function toInstant(time: number): string {
