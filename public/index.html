@@ -54,6 +54,11 @@
 			} catch {
 				// Without saved settings, the system's theme holds.
 			}
+			// The browser loads its date tables on first use, which is slow: have it
+			// done while the app's script downloads.
+			setTimeout(() =>
+				new Intl.DateTimeFormat("en-US", { hour: "2-digit" }).format(),
+			);
 			addEventListener("load", () =>
 				navigator.serviceWorker?.register("/sw.js"),
 			);
