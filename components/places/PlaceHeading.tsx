@@ -25,11 +25,16 @@ export function PlaceHeading({
 }: PlaceHeadingProps): ReactNode {
 	return (
 		<View style={styles.heading}>
-			<Touchable role="button" label={`${name}: ${caption}`} onPress={onPress}>
+			<Touchable
+				role="button"
+				label={`${name}: ${caption}`}
+				onPress={onPress}
+				style={styles.opener}
+			>
 				<Label size="verdict" tone={tone} style={styles.name}>
 					{name}
 				</Label>
-				<Label size="caption" tone="grey">
+				<Label size="caption" tone="grey" style={styles.caption}>
 					{caption}
 				</Label>
 			</Touchable>
@@ -48,10 +53,14 @@ export function PlaceHeading({
 // The buttons overhang, so that their icons line up with the name and the margin
 // and the caption has the whole width.
 const OVERHANG = 10;
+const CORNER_WIDTH = 2 * TOUCH_TARGET - OVERHANG;
 
 const styles = StyleSheet.create({
 	heading: { marginTop: 12 },
-	name: { marginBottom: 2, marginRight: 2 * TOUCH_TARGET - OVERHANG },
+	// It ends before the buttons, so that the right arrow key finds them.
+	opener: { marginRight: CORNER_WIDTH },
+	name: { marginBottom: 2 },
+	caption: { marginRight: -CORNER_WIDTH },
 	corner: {
 		position: "absolute",
 		top: -7,
