@@ -23,3 +23,6 @@ export type Scenario = keyof typeof SCENARIO_LABELS;
 
 /** The dev store's proofs, which only the dev backend believes. */
 export const DEV_PURCHASE_TOKENS = { active: "dev.active", ended: "dev.ended" };
+
+/** Tells the dev app's push tokens from a real phone's. */
+export const DEV_PUSH_TOKEN_PREFIX = "dev-";

@@ -7,12 +7,10 @@ import { useOutbox } from "@/stores/outbox";
 import { usePlaces } from "@/stores/places";
 import { usePushChoices } from "@/stores/push";
 import { useNotificationPrefs, useSettings } from "@/stores/settings";
-import { flushWrites } from "@/sync/writeQueue";
 import type { StoreApi } from "zustand";
 
 /** Only the first-launch date and the store's purchase remain. */
-export async function deleteAllData(services: Services): Promise<void> {
-	const { identity } = services;
+export async function deleteAllData({ identity }: Services): Promise<void> {
 	const installId = await identity.getInstallId();
 	// Queued first, so that the server's copy goes even if the app dies midway.
 	useOutbox.setState(({ deletions }) => ({
@@ -30,10 +28,6 @@ export async function deleteAllData(services: Services): Promise<void> {
 	reset(useLocationStatus);
 	queryClient.clear();
 	await renewal;
-	// A write that was under way notes its body when it ends.
-	void flushWrites(services).then(() => {
-		if (!useInstall.getState().isOnboarded) useOutbox.setState({ settled: {} });
-	});
 }
 
 function reset<State>(store: StoreApi<State>): void {

@@ -24,6 +24,7 @@ async function launch(stores) {
 	const { ApiError } = await import("@coatcheck/core/api/errors");
 	return {
 		server,
+		services,
 		readStore,
 		refuse: (status, code) => Promise.reject(new ApiError(status, code, "")),
 		async start() {
@@ -135,4 +136,13 @@ test("a deletion is retried until it succeeds, even before onboarding", async ()
 	expect(server.writes).toEqual(["delete", "delete", "delete"]);
 	expect(server.bodies.delete).toBe(id);
 	expect(readStore("outbox").deletions).toEqual([]);
+});
+
+test("a write that is answered after Delete all data leaves no trace", async () => {
+	const { server, start, readStore, services } = await launch();
+	const { deleteAllData } = await import("@/runtime/deleteAllData");
+	server.answer = (name) => name === "places" && deleteAllData(services);
+	await start();
+	expect(server.writes).toEqual(["install", "prefs", "places", "delete"]);
+	expect(readStore("outbox")).toEqual({ settled: {}, deletions: [] });
 });

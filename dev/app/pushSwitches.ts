@@ -1,6 +1,7 @@
 import { createSavedStore, whenRestored } from "@/stores/savedStore";
 import { randomUUID } from "expo-crypto";
 import { z } from "zod/v3";
+import { DEV_PUSH_TOKEN_PREFIX } from "../scenarios";
 import { keysOf } from "./switches";
 
 export const PERMISSION_LABELS = {
@@ -37,7 +38,7 @@ export const usePushSwitches = createSavedStore<PushSwitches>(
 );
 
 export function makeDevToken(): string {
-	return `dev-${randomUUID()}`;
+	return DEV_PUSH_TOKEN_PREFIX + randomUUID();
 }
 
 export async function readPushSwitches(): Promise<PushSwitches> {

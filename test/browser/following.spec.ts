@@ -30,6 +30,8 @@ async function travel(app, geolocation, time = "01:01") {
 async function arrive(app, options) {
 	await app.open(options);
 	await expect(app.card("Outfit")).toBeVisible();
+	// The other tabs are drawn soon after launch, which a jump in time would delay.
+	await expect(app.page.getByText("10 days", { exact: true })).toBeAttached();
 }
 
 test.afterEach(({ app }) => {
