@@ -54,7 +54,6 @@ for (const viewport of [{ width: 390, height: 844 }, TV]) {
 			["/search", "Add a place"],
 			["/sources", "Towns"],
 			["/privacy", "Apple"],
-			["/hourly/rain", "Humidity"],
 			["/forecast", "Today"],
 			["/places", "Rome"],
 			["/switch-place", "Rome"],
@@ -96,6 +95,35 @@ test("on a TV, arrows, Enter and Back change a setting, with larger type and vis
 	await expect(app.heading("Settings")).toBeVisible();
 	await press("Escape");
 	await expect(app.card("Outfit")).toContainText("68°");
+});
+
+// Its list draws rows only as they come into view, so it needs real key presses.
+test("arrows lead through Hourly's tabs, chart and list to its foot", async ({
+	app,
+	page,
+}) => {
+	await app.open({ path: "/hourly/rain", plan: "monthly" });
+	await expect(page.getByTestId("hour").first()).toBeVisible();
+	for (const [key, name] of [
+		["Down", "Temperature"],
+		["Right", "Air quality"],
+		["Right", "Wind"],
+		["Down", "UV"],
+		["Left", "Rain"],
+		["Left", "Humidity"],
+	]) {
+		await page.keyboard.press(`Arrow${key}`);
+		await expect(app.tab(name)).toBeFocused();
+	}
+	await page.keyboard.press("ArrowDown");
+	await expect(page.getByRole("slider")).toBeFocused();
+	const pressDown = async () => {
+		await page.keyboard.press("ArrowDown");
+		return page.evaluate(() => document.activeElement.role);
+	};
+	await expect
+		.poll(pressDown, { intervals: [100], timeout: 60_000 })
+		.toBe("link");
 });
 
 test("arrows scroll a page that is only text", async ({ app, page }) => {
