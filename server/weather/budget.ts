@@ -32,15 +32,20 @@ export function createDailyBudget(
 		async spend(now) {
 			const day = toUtcDay(now);
 			if (day === spentDay) return false;
-			const { rowCount } = await db
+			const counted = await db
 				.insert(weatherKitCalls)
 				.values({ day, calls: 1 })
 				.onConflictDoUpdate({
 					target: weatherKitCalls.day,
 					set: { calls: sql`${weatherKitCalls.calls} + 1` },
 					setWhere: lt(weatherKitCalls.calls, dailyCalls),
+				})
+				// Every call queues on this row, so none waits for the disk. A database
+				// crash may forget the last moment's calls.
+				.returning({
+					mode: sql`set_config('synchronous_commit', 'off', true)`,
 				});
-			if (rowCount) return true;
+			if (counted.length > 0) return true;
 			if (day !== spentDay)
 				logger.error({ dailyCalls }, "The day's WeatherKit budget is spent");
 			spentDay = day;
