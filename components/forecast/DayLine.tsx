@@ -1,4 +1,4 @@
-import { Label } from "@/components/ui/Label";
+import { Label, TITLE_LETTER_WIDTH } from "@/components/ui/Label";
 import { useTheme } from "@/components/ui/theme";
 import { WeatherIcon } from "@/components/weather/WeatherIcon";
 import type { DayRow } from "@coatcheck/core/forecast/days";
@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RangeBar } from "./RangeBar";
 
-const TEMP_WIDTH_PER_LETTER = 12;
 /** Under this, at the usual text size, the figures would leave the bar no room. */
 const LEAST_INLINE_WIDTH = 240;
 
@@ -23,7 +22,7 @@ export function DayLine({ day, tempLength }: DayLineProps): ReactNode {
 	const bar = <RangeBar range={day.range} />;
 	const temp = [
 		styles.temp,
-		{ minWidth: tempLength * TEMP_WIDTH_PER_LETTER * textScale },
+		{ minWidth: tempLength * TITLE_LETTER_WIDTH * textScale },
 	];
 	return (
 		<View accessible role="listitem" aria-label={day.spoken} style={styles.day}>

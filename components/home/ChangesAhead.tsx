@@ -1,4 +1,4 @@
-import { Label } from "@/components/ui/Label";
+import { Label, TITLE_LETTER_WIDTH } from "@/components/ui/Label";
 import { Section } from "@/components/ui/Section";
 import { useTheme } from "@/components/ui/theme";
 import type { Briefing } from "@coatcheck/core/wording/briefing";
@@ -8,8 +8,6 @@ import {
 } from "@coatcheck/core/wording/changes";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
-const TIME_WIDTH_PER_LETTER = 12;
 
 export function ChangesAhead({ briefing }: { briefing: Briefing }): ReactNode {
 	const { textScale } = useTheme();
@@ -27,7 +25,7 @@ export function ChangesAhead({ briefing }: { briefing: Briefing }): ReactNode {
 					<Label
 						size="title"
 						style={{
-							minWidth: longestTime * TIME_WIDTH_PER_LETTER * textScale,
+							minWidth: longestTime * TITLE_LETTER_WIDTH * textScale,
 						}}
 					>
 						{when}

@@ -1,4 +1,4 @@
-import { Label } from "@/components/ui/Label";
+import { Label, TITLE_LETTER_WIDTH } from "@/components/ui/Label";
 import { useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
 import {
@@ -13,8 +13,6 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useColumnStyle } from "@/components/frame/Page";
 import type { ChosenHour } from "./chosenHour";
-
-const TIME_WIDTH_PER_LETTER = 12;
 
 interface HourLineProps {
 	row: HourRow;
@@ -58,7 +56,7 @@ export const HourLine = memo(function HourLine({
 				<Label
 					size="title"
 					isUnderlined={isChosen}
-					style={{ minWidth: longestTime * TIME_WIDTH_PER_LETTER * textScale }}
+					style={{ minWidth: longestTime * TITLE_LETTER_WIDTH * textScale }}
 				>
 					{row.time}
 				</Label>

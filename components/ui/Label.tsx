@@ -17,6 +17,9 @@ const SIZES = {
 } as const;
 export type LabelSize = keyof typeof SIZES;
 
+/** Room for one figure at the title size, for lining up a column. */
+export const TITLE_LETTER_WIDTH = 12;
+
 export interface LabelProps extends TextProps {
 	size?: LabelSize;
 	tone?: Tone;
