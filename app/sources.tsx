@@ -35,7 +35,7 @@ export default function DataSourcesScreen(): ReactNode {
 		},
 		{
 			title: "Type and icons",
-			text: "Public Sans and Weather Icons by Erik Flowers, under the SIL Open Font License. Material Icons, under the Apache License 2.0.",
+			text: "Public Sans and Erik Flowers's Weather Icons, under the SIL Open Font License. Material Icons, under the Apache License 2.0.",
 		},
 	];
 	return <Article title="Data sources" passages={passages} />;
