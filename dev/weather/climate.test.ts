@@ -29,3 +29,17 @@ test("Tromsø has its polar night and its midnight sun", () => {
 		readFortnight(70, 19, "2027-06-12").every(({ daylight }) => daylight),
 	).toBe(true);
 });
+
+test.each(["01-09", "03-02", "06-15", "10-01"])(
+	"the ten days from %s mix wet ones and dry ones",
+	(date) => {
+		const readings = readFortnight(51, -3, `2027-${date}`);
+		const wetDays = listTimes(0, 24, 10).filter((start) =>
+			readings
+				.slice(start, start + 24)
+				.some(({ precipitationChance }) => precipitationChance >= 0.3),
+		);
+		expect(wetDays.length).toBeGreaterThanOrEqual(1);
+		expect(wetDays.length).toBeLessThanOrEqual(6);
+	},
+);

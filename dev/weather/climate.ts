@@ -39,7 +39,10 @@ export function inventReading(position: Position, time: number): SampleReading {
 	const sunHeight = Math.sin(
 		SunCalc.getPosition(new Date(time), lat, lon).altitude,
 	);
-	const cloud = clamp(0.5 + 0.55 * drift(position, time, 37), 0, 1);
+	// Fronts pass every day or two, but bring rain only in an unsettled spell.
+	const unsettled = drift(position, time, 170);
+	const front = drift(position, time, 37);
+	const cloud = clamp(0.45 + 0.4 * unsettled + 0.3 * front, 0, 1);
 	const wetness = clamp((cloud - 0.68) / 0.32, 0, 1);
 
 	const summer = Math.cos(
