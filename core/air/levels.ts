@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { whole } from "../weather/measures";
 
 export const airLevelSchema = z.nativeEnum({
 	good: 1,
@@ -26,4 +27,10 @@ export function toAirLevel(pm25: number): AirLevel {
 	if (pm25 <= 30) return 2;
 	if (pm25 <= 55) return 3;
 	return pm25 <= 110 ? 4 : 5;
+}
+
+/** The nearest whole figure in the same band: 15.2 is level 2, so it shows as 16. */
+export function roundPm25(pm25: number): number {
+	const nearest = whole(pm25);
+	return toAirLevel(nearest) === toAirLevel(pm25) ? nearest : nearest + 1;
 }

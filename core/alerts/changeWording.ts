@@ -1,3 +1,4 @@
+import { getPeakGust } from "../weather/measures";
 import type { Briefing } from "../wording/briefing";
 import { joinSentences, nameAir, nameUv } from "../wording/phrases";
 import type { Hazard } from "./hazards";
@@ -67,12 +68,10 @@ function describeHazard(briefing: Briefing, { kind, hours }: Hazard): Wording {
 				headline: "strong sun",
 				sentence: `${nameUv(first)} ${when}, so stay in the shade`,
 			};
-		case "strongGusts": {
-			const peak = Math.max(...hours.map(({ windGust }) => windGust ?? 0));
+		case "strongGusts":
 			return {
 				headline: "strong gusts",
-				sentence: `Gusts of up to ${briefing.format.speed(peak)} ${when}`,
+				sentence: `Gusts of up to ${briefing.format.speed(getPeakGust(hours))} ${when}`,
 			};
-		}
 	}
 }

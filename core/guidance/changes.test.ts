@@ -19,8 +19,8 @@ test.each([
 	[
 		{ temp: 24.5 },
 		[
-			"12:00 Up to 25°: Warming from 20°",
-			"14:00 Down to 20°: Cooling from 25°",
+			"12:00 Warming to 25°: Up from 20°",
+			"14:00 Cooling to 20°: Down from 25°",
 		],
 	],
 	[
@@ -75,6 +75,29 @@ test.each([
 	[4, ["11:00 Poor air quality: Keep the windows closed"]],
 ])("air reaching level %s", (level, lines) => {
 	expect(list({ air: makeAir(1, { levels: { 3: level } }) })).toEqual(lines);
+});
+
+test.each([
+	[
+		"12:00 Rain starts: 0.16 in altogether. Close the windows",
+		{ hours: between(12, 14, { precipMm: 2 }), prefs: { rainUnit: "in" } },
+	],
+	[
+		"12:00 Rain starts: Up to 70%, 4 mm or more. Close the windows",
+		{ hours: between(12, 99, { precipProb: 70, precipMm: 2 }), hourCount: 6 },
+	],
+	[
+		"12:00 Turning windy: Gusts reach 48 km/h",
+		{
+			hours: {
+				12: { windGust: 42 },
+				13: { windGust: 48 },
+				14: { windGust: 70 },
+			},
+		},
+	],
+])("a figure is the whole run's: %s", (line, weather) => {
+	expect(list(weather)[0]).toBe(line);
 });
 
 test("what holds already is no change", () => {

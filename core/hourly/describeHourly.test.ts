@@ -142,7 +142,7 @@ describe("air quality", () => {
 		expect(view).toMatchObject({
 			title: "Last 24 hours",
 			summary:
-				"No air forecast here. It has been good to poor, worst yesterday at 20:00",
+				"No air forecast here. Readings were good to poor, worst yesterday at 20:00",
 			source: "Measured at Temple Way, 0.7 mi away",
 		});
 		expect(view.rows).toHaveLength(24);

@@ -83,7 +83,7 @@ function listMeasurements(report: AirReading): Measurement[] {
 function summarize(briefing: Briefing, measured: Measurement[]): string {
 	const levels = measured.map(({ index }) => index);
 	const worst = findPeak(measured, ({ pm25 }) => pm25);
-	const range = `It has been ${nameAirRange(levels).toLowerCase()}`;
+	const range = `Readings were ${nameAirRange(levels).toLowerCase()}`;
 	return levels.every((level) => level === worst.index)
 		? range
 		: `${range}, worst ${sayWhen(briefing, worst.start)}`;

@@ -10,6 +10,7 @@ const TODAY = "today";
 /** "now", "at 15:00", "tomorrow at 02:00" or "on Thursday at 06:00". */
 export function sayWhen(briefing: Briefing, start: number): string {
 	if (start === briefing.outlook.now.start) return "now";
+	if (isComingMidnight(briefing, start)) return "at midnight";
 	const day = nameDay(briefing, start);
 	const at = `at ${briefing.format.time(start)}`;
 	return day === TODAY ? at : `${day} ${at}`;
@@ -18,6 +19,7 @@ export function sayWhen(briefing: Briefing, start: number): string {
 /** "now", "from 15:00" or "from 02:00 tomorrow". */
 export function sayFrom(briefing: Briefing, start: number): string {
 	if (start === briefing.outlook.now.start) return "now";
+	if (isComingMidnight(briefing, start)) return "from midnight";
 	return `from ${addDay(briefing.format.time(start), nameDay(briefing, start))}`;
 }
 
@@ -43,6 +45,13 @@ export function sayPeriod(briefing: Briefing, run: Run): string {
 	return firstDay === lastDay
 		? `from ${start} to ${end}`
 		: `from ${start} ${firstDay} to ${end}`;
+}
+
+/** "12 AM tomorrow" would be taken for the end of tomorrow. */
+function isComingMidnight(briefing: Briefing, time: number): boolean {
+	return (
+		nameDay(briefing, time - 1) === TODAY && nameDay(briefing, time) !== TODAY
+	);
 }
 
 function addDay(time: string, day: string): string {

@@ -14,6 +14,7 @@ const SENTENCES = {
 			"Warmest now, coolest on Thursday at 02:00",
 			{ current: { temp: 25 }, hours: { 50: { temp: 17 } } },
 		],
+		["Warmest now, coolest at midnight", { hours: { 24: { temp: 17 } } }],
 		["Steady at 0°", { all: { temp: 0.3 }, current: { temp: -0.4 } }],
 		["The forecast ends with this hour", { hourCount: 0 }],
 	],
@@ -21,7 +22,7 @@ const SENTENCES = {
 		["Good to fair air throughout", { air: airOver(48, { 5: 2 }) }],
 		["Good air as far as the forecast goes", { air: airOver(6) }],
 		[
-			"Moderate air from 10:00 to 11:00: air only briefly",
+			"Moderate air from 10:00 to 11:00: open the windows only briefly",
 			{ air: airOver(48, { 2: 3 }) },
 		],
 		[
@@ -36,7 +37,7 @@ const SENTENCES = {
 	wind: [
 		["Calm throughout", { all: { windSpeed: 0, windGust: 0 } }],
 		[
-			"No strong wind, with gusts up to 39 km/h",
+			"No strong wind: gusts up to 39 km/h",
 			{ hours: { 12: { windGust: 39.4 } } },
 		],
 		[
@@ -64,6 +65,7 @@ const SENTENCES = {
 			"Humid from 21:00 to midnight",
 			{ hours: between(21, 24, { humidity: 66 }) },
 		],
+		["Humid from midnight", { hours: between(24, 99, { humidity: 66 }) }],
 		[
 			"Dry air from 13:00 to 18:00, and again from 13:00 tomorrow",
 			{ hours: lively },
@@ -84,6 +86,10 @@ const SENTENCES = {
 		[
 			"Rain possible from 06:00 on Thursday",
 			{ hours: between(54, 99, { precipProb: 30 }) },
+		],
+		[
+			"Rain likely from 06:00 on Thursday, 2 mm or more",
+			{ hours: between(54, 99, RAIN) },
 		],
 		[
 			"Rain from 6 AM to 7 AM tomorrow, 0.08 in altogether",

@@ -29,6 +29,10 @@ export function getFeltTemp(conditions: Conditions): number {
 	return conditions.feelsLike ?? conditions.temp;
 }
 
+export function getPeakGust(hours: readonly Conditions[]): number {
+	return Math.max(...hours.map(({ windGust }) => windGust ?? 0));
+}
+
 export type HumidityBand = "dry" | "pleasant" | "humid";
 
 export function toHumidityBand(humidity: number): HumidityBand {

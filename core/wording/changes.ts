@@ -1,7 +1,7 @@
-import type { Change, Threshold } from "../guidance/changes";
+import { THRESHOLDS, type Change, type Threshold } from "../guidance/changes";
 import { LIKELY_RAIN_PERCENT } from "../guidance/rainSpells";
 import { OUTFITS } from "../guidance/outfit";
-import { getFeltTemp } from "../weather/measures";
+import { getFeltTemp, getPeakGust } from "../weather/measures";
 import {
 	coversLookAhead,
 	isWithinLookAhead,
@@ -17,6 +17,7 @@ import {
 	nameRain,
 	nameUv,
 	PRECIP_NAMES,
+	sayRainTotal,
 } from "./phrases";
 
 const LONG_DRY_SPELL_MS = 3 * HOUR_MS;
@@ -64,8 +65,8 @@ function describeChange(briefing: Briefing, change: Change): Wording {
 		case "temperature": {
 			const isRise = change.hour.temp > change.from;
 			return {
-				title: `${isRise ? "Up" : "Down"} to ${format.temp(change.hour.temp)}`,
-				detail: `${isRise ? "Warming" : "Cooling"} from ${format.temp(change.from)}`,
+				title: `${isRise ? "Warming" : "Cooling"} to ${format.temp(change.hour.temp)}`,
+				detail: `${isRise ? "Up" : "Down"} from ${format.temp(change.from)}`,
 			};
 		}
 		default:
@@ -74,18 +75,19 @@ function describeChange(briefing: Briefing, change: Change): Wording {
 }
 
 function describeRainStart(
-	{ outlook, guidance, format }: Briefing,
+	briefing: Briefing,
 	{ spell, hour }: ChangeOf<"rainStarts">,
 ): Wording {
+	const { outlook, guidance, format } = briefing;
 	const end = getNearEnd(outlook, spell);
 	// Hourly chances can stay low through a soaking; then only the amount tells.
 	const isChanceTelling =
 		spell.peakChance >= (spell.need === "yes" ? LIKELY_RAIN_PERCENT : 1);
 	const facts = [
 		isChanceTelling && `Up to ${format.percent(spell.peakChance)}`,
-		spell.type === "rain" &&
-			spell.totalMm > 0 &&
-			format.rain(spell.totalMm) + (isChanceTelling ? "" : " in all"),
+		isChanceTelling && spell.next
+			? spell.type === "rain" && spell.totalMm > 0 && format.rain(spell.totalMm)
+			: sayRainTotal(briefing, spell, spell.next !== undefined),
 		spell.need !== "yes" && end !== null && `until ${format.time(end)}`,
 	];
 	return {
@@ -140,13 +142,16 @@ function describeCrossing(
 		case "strongGusts":
 			return {
 				title: "Strong gusts",
-				detail: `Up to ${format.speed(Math.max(...hours.map((each) => each.windGust ?? 0)))}${until}`,
+				detail: `Up to ${format.speed(getPeakGust(hours))}${until}`,
 			};
-		case "windy":
+		case "windy": {
+			// Strong gusts get a line of their own.
+			const lesser = hours.filter((each) => !THRESHOLDS.strongGusts(each));
 			return {
 				title: "Turning windy",
-				detail: `Gusts reach ${format.speed(hour.windGust)}`,
+				detail: `Gusts reach ${format.speed(getPeakGust([hour, ...lesser]))}`,
 			};
+		}
 		case "veryHighUv":
 			return { title: nameUv(hour), detail: `Stay in the shade${until}` };
 		case "highUv":

@@ -5,7 +5,7 @@ import { toHumidityBand, toUvBand } from "../weather/measures";
 import { getToday } from "../weather/outlook";
 import { isWet } from "../weather/precipitation";
 import type { Briefing } from "./briefing";
-import { HUMIDITY_NAMES, UV_NAMES } from "./phrases";
+import { HUMIDITY_NAMES, sayPm25, UV_NAMES } from "./phrases";
 
 export const METRICS = [
 	"temperature",
@@ -50,8 +50,7 @@ export function describeTiles(briefing: Briefing): Tile[] {
 			caption: "Air quality",
 			value:
 				now.aqi === null ? MISSING : `${now.aqi} ${AIR_LEVEL_NAMES[now.aqi]}`,
-			note:
-				now.aqi === null ? "No reading" : `PM2.5 ${format.number(now.pm25)}`,
+			note: now.aqi === null ? "No reading" : sayPm25(briefing, now.pm25),
 		},
 		{
 			metric: "wind",

@@ -12,6 +12,7 @@ import { reaches } from "../../weather/measures";
 import type { Hour } from "../../weather/outlook";
 import { findRuns } from "../../weather/runs";
 import type { Briefing } from "../../wording/briefing";
+import { sayPm25 } from "../../wording/phrases";
 import { VENTILATION_VERDICTS } from "../../wording/ventilation";
 import type { MetricSpec, Plot, Reading } from "../metricSpec";
 import { sayPeriod } from "../moments";
@@ -55,21 +56,21 @@ export const AIR: MetricSpec = {
 			reaches(hour.aqi, MODERATE_AIR),
 		);
 		if (moderate)
-			return `${nameAirOf(moderate.hours)} ${sayPeriod(briefing, moderate)}: air only briefly`;
+			return `${nameAirOf(moderate.hours)} ${sayPeriod(briefing, moderate)}: open the windows only briefly`;
 		const isComplete = hours.length === briefing.outlook.hours.length;
 		return `${nameAirOf(hours)} ${isComplete ? "throughout" : "as far as the forecast goes"}`;
 	},
 };
 
 export function readAir(
-	{ format }: Briefing,
+	briefing: Briefing,
 	level: number,
 	pm25: number | null,
 ): Reading {
 	return {
-		value: format.number(level),
+		value: briefing.format.number(level),
 		unit: nameLevel(level),
-		detail: `PM2.5 ${format.number(pm25)}`,
+		detail: sayPm25(briefing, pm25),
 	};
 }
 

@@ -9,10 +9,10 @@ import {
 } from "../../guidance/rainSpells";
 import { reaches } from "../../weather/measures";
 import type { Hour } from "../../weather/outlook";
-import { isWet, tallyRain, type RainTally } from "../../weather/precipitation";
+import { isWet, tallyRain } from "../../weather/precipitation";
 import type { PrecipType } from "../../weather/snapshot";
 import type { Briefing } from "../../wording/briefing";
-import { nameRain, PRECIP_NAMES } from "../../wording/phrases";
+import { nameRain, PRECIP_NAMES, sayRainTotal } from "../../wording/phrases";
 import { joinClauses } from "../clauses";
 import { findPeak } from "../findPeak";
 import type { MetricSpec } from "../metricSpec";
@@ -32,6 +32,7 @@ export const RAIN: MetricSpec = {
 			value: briefing.format.percent(hour.precipProb),
 			detail: describeAmount(briefing, hour),
 			advice: adviseOnRain(
+				briefing,
 				hour,
 				spells.find((spell) => spell.hours.includes(hour)),
 			),
@@ -63,7 +64,7 @@ export const RAIN: MetricSpec = {
 		const likely = main.peakChance >= LIKELY_RAIN_PERCENT ? " likely" : "";
 		return joinClauses(
 			`${nameRain(main)}${likely} ${sayPeriod(briefing, main)}`,
-			sayTotal(briefing, main),
+			sayRainTotal(briefing, main, main.next !== undefined),
 			other && mentionSpell(briefing, other, main),
 		);
 	},
@@ -87,15 +88,24 @@ function getType(hour: Hour): PrecipType {
 }
 
 /** By the hour's whole spell, as Home's "Changes ahead" judges it. */
-function adviseOnRain(hour: Hour, spell: RainSpell | undefined): string {
+function adviseOnRain(
+	{ guidance: { umbrella } }: Briefing,
+	hour: Hour,
+	spell: RainSpell | undefined,
+): string {
 	if (!spell) {
 		if (hour.precipMm) return "Mostly dry";
 		return reaches(hour.precipProb, 1)
 			? `${PRECIP_NAMES[getType(hour)]} unlikely`
 			: "Dry";
 	}
-	if (spell.need === "none") return nameRain(spell);
-	return spell.need === "yes" ? "Take an umbrella" : "Maybe an umbrella";
+	// Rain that picks up after dark must not overrule the umbrella card before it.
+	const isJudged =
+		hour.start >= umbrella.span.start && hour.end <= umbrella.span.end;
+	const { need } =
+		isJudged && WEIGHTS[umbrella.need] < WEIGHTS[spell.need] ? umbrella : spell;
+	if (need === "none") return nameRain({ ...spell, need });
+	return need === "yes" ? "Take an umbrella" : "Maybe an umbrella";
 }
 
 function mentionSpell(
@@ -114,17 +124,11 @@ function describeNoSpell(briefing: Briefing, hours: Hour[]): string {
 	const rain = tallyRain(hours);
 	// Traces can add up to an umbrella without any one hour being wet.
 	if (rain.totalMm > 0)
-		return joinClauses(`Only traces of ${rain.type}`, sayTotal(briefing, rain));
+		return joinClauses(
+			`Only traces of ${rain.type}`,
+			sayRainTotal(briefing, rain, true),
+		);
 	if (rain.peakChance > 0)
 		return `${PRECIP_NAMES[rain.type]} is unlikely: ${briefing.format.percent(rain.peakChance)} at most`;
 	return "No rain or snow in the forecast";
-}
-
-function sayTotal(
-	{ format, prefs }: Briefing,
-	{ type, totalMm }: RainTally,
-): string | false {
-	// "0.1 in in all" would stutter.
-	const inAll = prefs.rainUnit === "in" ? "altogether" : "in all";
-	return type === "rain" && totalMm > 0 && `${format.rain(totalMm)} ${inAll}`;
 }

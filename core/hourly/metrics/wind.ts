@@ -58,9 +58,11 @@ export const WIND: MetricSpec = {
 		const [near, top] = [first, peak].map((hour) =>
 			format.speed(getTopSpeed(hour)),
 		);
+		const reach = `${first.windGust === null ? "speeds" : "gusts"} up to ${near}`;
 		return joinClauses(
-			windy ? `Windy ${sayPeriod(briefing, windy)}` : "No strong wind",
-			`with ${first.windGust === null ? "speeds" : "gusts"} up to ${near}`,
+			windy
+				? `Windy ${sayPeriod(briefing, windy)}, with ${reach}`
+				: `No strong wind: ${reach}`,
 			top !== near && `then ${top} ${sayWhen(briefing, peak.start)}`,
 		);
 	},
