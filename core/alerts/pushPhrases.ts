@@ -19,6 +19,9 @@ export function nameComingRain(rain: ComingRain): string {
 	return nameRain(rain) + (rain.isOnAndOff ? " on and off" : "");
 }
 
+/** Only rain that was observed is said to fall now. */
 export function announceRain(briefing: Briefing, rain: ComingRain): string {
-	return `${nameComingRain(rain)} ${describeStart(briefing, rain.start)}`;
+	const { time, isFalling } = briefing.outlook;
+	const isDue = rain.start <= time && !isFalling;
+	return `${nameComingRain(rain)} ${isDue ? "soon" : describeStart(briefing, rain.start)}`;
 }

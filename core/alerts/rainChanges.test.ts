@@ -106,3 +106,9 @@ test("does not take a forecast with holes for a dry one", () => {
 	expect(alertFor(rain(70), { hourCount: 2 })).toBeNull();
 	expect(alertFor(rain(70), { all: { precipProb: null } })).toBeNull();
 });
+
+test("rain that is due this hour but not yet seen is soon, not now", () => {
+	expect(alertFor({}, { hours: { 8: { precipMm: 2 } } })).toBe(
+		"Bristol: rain on the way | Rain soon. 2 mm expected.",
+	);
+});

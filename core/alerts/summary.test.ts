@@ -140,6 +140,8 @@ describe("a summary's rain", () => {
 	test.each([
 		["Rain 04:00–05:00. Rain possible from 15:00.", { 4: POUR, 15: MAYBE }],
 		["Rain on and off from 14:00.", { 14: DROPS, 17: DROPS }],
+		["Rain from 15:00.", { 10: MAYBE, 15: { precipMm: 2 } }],
+		["Rain until 12:00.", between(0, 12, POUR)],
 		["Rain all day.", () => POUR],
 		["Rain possible all day.", () => MAYBE],
 		["Dry all day.", {}],

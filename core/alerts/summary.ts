@@ -1,10 +1,10 @@
 import { adviseUmbrella } from "../guidance/umbrella";
-import { readWallClock } from "../time/wallClock";
 import { getFeltTemp, toUvBand, whole } from "../weather/measures";
 import {
+	DAYTIME,
 	getNextHours,
 	getRestOfToday,
-	type Hour,
+	getTodayBetween,
 	type Outlook,
 } from "../weather/outlook";
 import {
@@ -20,14 +20,9 @@ import {
 	type SignificantChange,
 } from "./significantChanges";
 
-// By the clock, since a northern summer's daylight starts while people sleep.
-const DAYTIME = { fromHour: 8, untilHour: 18 };
-
 /** What a summary says about a place, whoever reads it. */
 export interface Summary extends TempRange {
 	type: SummaryType;
-	/** Early enough to speak of "all day". */
-	isDayAhead: boolean;
 	/** The coldest that it feels while people are out. */
 	dressFor: number;
 	hazards: Hazard[];
@@ -40,15 +35,13 @@ export interface Summary extends TempRange {
 export function summarize(outlook: Outlook, type: SummaryType): Summary {
 	const isMorning = type === "summaryMorning";
 	const hours = getRestOfToday(outlook);
-	const daytime = isMorning ? pickDaytime(hours, outlook.timeZone) : [];
+	const daytime = isMorning ? getTodayBetween(outlook, DAYTIME) : [];
 	const { low, high } =
 		(isMorning && getTodaysRange(outlook)) || measureRange(hours);
 	// A summary moves the baseline, so it tells all that an alert would have.
 	const ahead = getNextHours(outlook, ALERT_HOURS);
-	const { hour } = readWallClock(outlook.time, outlook.timeZone);
 	return {
 		type,
-		isDayAhead: hour <= DAYTIME.fromHour,
 		low,
 		high,
 		dressFor: Math.min(
@@ -64,11 +57,4 @@ export function summarize(outlook: Outlook, type: SummaryType): Summary {
 			toUvBand(Math.max(...hours.map(({ uvIndex }) => uvIndex ?? 0))),
 		].join(),
 	};
-}
-
-function pickDaytime(hours: Hour[], timeZone: string): Hour[] {
-	return hours.filter(({ start }) => {
-		const { hour } = readWallClock(start, timeZone);
-		return hour >= DAYTIME.fromHour && hour < DAYTIME.untilHour;
-	});
 }

@@ -1,9 +1,11 @@
 import type { RainSpell } from "../guidance/rainSpells";
+import { getDecidingSpells } from "../guidance/umbrella";
 import {
-	coversLookAhead,
 	getRestOfToday,
+	isDayAhead,
 	isWithinLookAhead,
 } from "../weather/outlook";
+import { isWet } from "../weather/precipitation";
 import type { Briefing } from "../wording/briefing";
 import { joinSentences, nameRain } from "../wording/phrases";
 import { explainUmbrella } from "../wording/umbrella";
@@ -19,12 +21,9 @@ interface Reason {
 }
 
 /** The reason for the umbrella verdict, with any rain that the baseline takes in. */
-export function describeSummaryRain(
-	briefing: Briefing,
-	isDayAhead: boolean,
-): string {
+export function describeSummaryRain(briefing: Briefing): string {
 	const { sentence, told } =
-		(isDayAhead && explainWholeDay(briefing)) || explainVerdict(briefing);
+		explainWholeDay(briefing) ?? explainVerdict(briefing);
 	const coming = findComingRain(briefing);
 	const untold = coming.filter(
 		(rain) => !told.some((each) => covers(each, rain)),
@@ -51,20 +50,17 @@ export function findDecidingSpell({
 	outlook,
 	guidance,
 }: Briefing): RainSpell | undefined {
-	const { need, spells } = guidance.umbrella;
-	const [first] = spells;
+	const { need } = guidance.umbrella;
+	const [first] = getDecidingSpells(guidance.umbrella);
 	return need !== "none" && first?.need === need && first.start > outlook.time
 		? first
 		: undefined;
 }
 
 function explainWholeDay({ outlook, guidance }: Briefing): Reason | undefined {
-	const { need, span, spells, before, after } = guidance.umbrella;
+	const { need, span, spells } = guidance.umbrella;
 	const [first] = spells;
-	if (need === "none") {
-		const isDry = !first && !before && !after && coversLookAhead(outlook);
-		return isDry ? { sentence: "Dry all day", told: [] } : undefined;
-	}
+	if (need === "none" || !isDayAhead(outlook)) return undefined;
 	if (!first || first.start > span.start || first.end < span.end)
 		return undefined;
 	return {
@@ -74,8 +70,9 @@ function explainWholeDay({ outlook, guidance }: Briefing): Reason | undefined {
 }
 
 function explainVerdict(briefing: Briefing): Reason {
-	const { outlook, guidance } = briefing;
-	const { need, spells, before, after } = guidance.umbrella;
+	const { outlook, guidance, format } = briefing;
+	const { need, span, before, after } = guidance.umbrella;
+	const spells = getDecidingSpells(guidance.umbrella);
 	const announce = (rain: ComingRain): Reason => ({
 		sentence: announceRain(briefing, rain),
 		told: [rain],
@@ -97,10 +94,16 @@ function explainVerdict(briefing: Briefing): Reason {
 	if (deciding) return announce(deciding);
 	if (!first) return quoteHome();
 
-	const { end } = spells.at(-1) ?? first;
-	const all = { ...guidance.umbrella, start: first.start, end };
-	return second && first.start > outlook.time
-		? announce({ ...all, isOnAndOff: true })
+	const { end, next } = spells.at(-1) ?? first;
+	const isOnAndOff = second !== undefined;
+	const all = { ...guidance.umbrella, start: first.start, end, isOnAndOff };
+	if (first.start > outlook.time)
+		return isOnAndOff ? announce(all) : quoteHome(all);
+	return isWet(outlook.now) && next && end <= span.end
+		? {
+				sentence: `${nameComingRain(all)} until ${format.time(end)}`,
+				told: [all],
+			}
 		: quoteHome(all);
 }
 

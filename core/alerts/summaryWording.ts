@@ -46,7 +46,7 @@ export function describeSummary(
 		// Two outfits fill a lock screen's title.
 		isChanging && UMBRELLA_REMINDERS[need],
 		describeTemperatures(briefing, summary),
-		describeSummaryRain(briefing, summary.isDayAhead),
+		describeSummaryRain(briefing),
 		...[...summary.hazards, summary.turn].map(
 			(change) => change && describeChange(briefing, change).sentence,
 		),

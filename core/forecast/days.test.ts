@@ -49,6 +49,11 @@ it("widens today to the temperature now, as Home does", () => {
 	).toMatchObject({ low: "54°", high: "77°" });
 });
 
+it("gives today no less rain or UV than Home shows now", () => {
+	const [today] = listDays({ current: { conditionCode: "Rain", uvIndex: 5 } });
+	expect(today.note).toBe("Rain 100% · UV 5 · Air —");
+});
+
 it("shows a dash for what is unknown, and a zero for zero", () => {
 	const [, unknown, zero] = listDays({
 		days: {

@@ -10,7 +10,7 @@ function ask(weather) {
 const RAIN = { precipProb: 70, precipMm: 1 };
 
 test.each([
-	[29, "none", "Dry for the rest of the day"],
+	[29, "none", "Dry all day"],
 	[30, "maybe", "30% chance of rain, 15:00–17:00"],
 	[59, "maybe", "59% chance of rain, 15:00–17:00"],
 	[60, "yes", "60% chance of rain, 15:00–17:00"],
@@ -106,9 +106,13 @@ test.each([
 		"2 mm of rain, 15:00–16:00",
 		{ 10: { precipProb: 32 }, 15: { precipMm: 2 } },
 	],
+	[
+		"2 mm of rain, 17:00–19:00",
+		{ 17: { precipMm: 2 }, 18: { precipProb: 30 } },
+	],
 	["70% chance of rain from 16:00", between(16, 30, RAIN)],
 	[
-		"40% chance of rain before dark, from 17:00",
+		"40% chance of rain from 17:00, more after dark",
 		{ 17: { precipProb: 40 }, 18: RAIN },
 	],
 ])("the reason fits the spells under Changes ahead: %s", (reason, hours) => {
@@ -121,5 +125,45 @@ test("before dawn, the daylight's amount is not passed off as the whole", () => 
 			at: "2027-03-02T02:20:00Z",
 			hours: between(2, 10, { precipMm: 1 }),
 		})[1],
-	).toBe("3 mm of rain in daylight, more before dawn");
+	).toBe("3 mm of rain in daylight, plus some before dawn");
+});
+
+test.each([
+	["03:00", "Dry all day", {}],
+	["03:00", "Dry for now", { hourCount: 14 }],
+	["03:00", "Mostly dry all day", { all: { precipMm: 0.05 } }],
+	["09:00", "Dry for the rest of the day", {}],
+	["23:00", "Dry tonight", {}],
+	[
+		"04:00",
+		"Rain before dawn, then a mostly dry day",
+		{ hours: { 6: RAIN, 7: { precipMm: 0.2 } } },
+	],
+	[
+		"04:00",
+		"Rain before dawn, then a mostly dry day",
+		{ hours: between(6, 8, { precipMm: 0.6 }) },
+	],
+	[
+		"01:00",
+		"Rain before dawn, then a dry day",
+		{ hours: { 1: RAIN, 4: RAIN } },
+	],
+	[
+		"17:00",
+		"Little rain before dark, more later",
+		{ hours: { 17: { precipMm: 0.2 }, 18: RAIN } },
+	],
+	[
+		"20:00",
+		"4 mm of rain before midnight, more later",
+		{ all: { precipMm: 1 } },
+	],
+	[
+		"08:00",
+		"70% chance of rain from 10:00",
+		{ hours: between(10, 99, RAIN), hourCount: 4 },
+	],
+])("at %s it says: %s", (time, reason, weather) => {
+	expect(ask({ at: `2027-03-02T${time}:00Z`, ...weather })[1]).toBe(reason);
 });

@@ -8,6 +8,7 @@ import {
 import {
 	findRainSpells,
 	judgeRain,
+	LIKELY_RAIN_PERCENT,
 	type RainSpell,
 	type RainVerdict,
 } from "./rainSpells";
@@ -49,6 +50,20 @@ export function adviseUmbrella(outlook: Outlook): UmbrellaAdvice {
 			),
 		),
 	};
+}
+
+export function isDecidedByChance({
+	need,
+	peakChance,
+}: UmbrellaAdvice): boolean {
+	return need === "maybe" || peakChance >= LIKELY_RAIN_PERCENT;
+}
+
+/** An amount belongs to the spells that bring it. */
+export function getDecidingSpells(umbrella: UmbrellaAdvice): RainSpell[] {
+	return umbrella.spells.filter(
+		(spell) => isDecidedByChance(umbrella) || spell.totalMm > 0,
+	);
 }
 
 function chooseHours(outlook: Outlook, today: Hour[]): Hour[] {

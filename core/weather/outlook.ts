@@ -15,6 +15,9 @@ import {
 
 export const LOOK_AHEAD_HOURS = 12;
 
+// By the clock, since a northern summer's daylight starts while people sleep.
+export const DAYTIME = { fromHour: 8, untilHour: 18 };
+
 /** How far a device's clock may trail the weather service's. */
 const CLOCK_SKEW_MS = 15 * MINUTE_MS;
 
@@ -139,19 +142,41 @@ export function getRestOfToday({ hours, timeZone, date }: Outlook): Hour[] {
 	return tomorrow === -1 ? hours : hours.slice(0, tomorrow);
 }
 
+/** What is left of today between two hours of the clock. */
+export function getTodayBetween(
+	outlook: Outlook,
+	{ fromHour, untilHour }: typeof DAYTIME,
+): Hour[] {
+	return getRestOfToday(outlook).filter(({ start }) => {
+		const { hour } = readWallClock(start, outlook.timeZone);
+		return hour >= fromHour && hour < untilHour;
+	});
+}
+
+/** Early enough to speak of "all day". */
+export function isDayAhead({ time, timeZone }: Outlook): boolean {
+	return readWallClock(time, timeZone).hour <= DAYTIME.fromHour;
+}
+
 /** Whether every hour of the look-ahead is known, so that "no change" is true. */
 export function coversLookAhead(outlook: Outlook): boolean {
 	return getNextHours(outlook).length >= LOOK_AHEAD_HOURS;
 }
 
-/** Today's row, widened so that it never contradicts the temperature shown. */
+/** Today's row, widened so that it never contradicts what Home shows for now. */
 export function getToday({ days, date, now }: Outlook): Day | undefined {
 	const today = days.find((day) => day.date === date);
 	return (
 		today && {
 			...today,
 			low: today.low === null ? null : Math.min(today.low, now.temp),
-			high: today.high === null ? null : Math.max(today.high, now.temp),
+			high: raise(today.high, now.temp),
+			precipProb: raise(today.precipProb, now.precipProb),
+			uvMax: raise(today.uvMax, now.uvIndex),
 		}
 	);
+}
+
+function raise(peak: number | null, value: number | null): number | null {
+	return peak === null ? null : Math.max(peak, value ?? peak);
 }

@@ -1,11 +1,21 @@
 import {
-	LIKELY_RAIN_PERCENT,
+	mayRain,
 	type RainSpell,
 	type UmbrellaNeed,
 } from "../guidance/rainSpells";
-import type { UmbrellaAdvice } from "../guidance/umbrella";
+import {
+	getDecidingSpells,
+	isDecidedByChance,
+	type UmbrellaAdvice,
+} from "../guidance/umbrella";
 import { readWallClock } from "../time/wallClock";
-import { coversLookAhead } from "../weather/outlook";
+import {
+	coversLookAhead,
+	DAYTIME,
+	getRestOfToday,
+	isDayAhead,
+} from "../weather/outlook";
+import { isWet } from "../weather/precipitation";
 import { getNearEnd } from "../weather/runs";
 import type { Briefing } from "./briefing";
 import {
@@ -14,8 +24,6 @@ import {
 	nameRain,
 	PRECIP_NAMES,
 } from "./phrases";
-
-const EVENING_HOUR = 18;
 
 export const UMBRELLA_VERDICTS: Record<UmbrellaNeed, string> = {
 	yes: "Yes, take one",
@@ -50,27 +58,25 @@ function explainForecast(briefing: Briefing): string {
 	const { outlook, guidance, format } = briefing;
 	const { umbrella } = guidance;
 	const { span } = umbrella;
-	const isByChance = isDecidedByChance(umbrella);
-	// An amount belongs to the spells that bring it.
-	const spells = umbrella.spells.filter(
-		(spell) => isByChance || spell.totalMm > 0,
-	);
+	const spells = getDecidingSpells(umbrella);
 	const cause = nameDecidingValue(briefing);
-	const limit = span.endsAtDark ? "before dark" : `by ${format.time(span.end)}`;
+	const limit = nameSpanEnd(briefing);
 	const [first] = spells;
 	const last = spells.at(-1);
 	// Traces can add up to an umbrella without any one hour being wet.
-	if (!first || !last) return `${cause} ${limit}`;
+	if (!first || !last) return `${cause} before ${limit}`;
 
 	const startsNow = first.start === outlook.now.start;
 	const from = `from ${format.time(first.start)}`;
 	if (first.start < span.start && exceeds(first, umbrella)) {
-		return `${cause} in daylight, more before dawn`;
+		return `${cause} in daylight${outlook.isFalling ? "" : ", plus some before dawn"}`;
 	}
 	if (last.end > span.end && exceeds(last, umbrella)) {
-		return `${cause} ${limit}, ${startsNow ? "more later" : from}`;
+		return startsNow
+			? `${cause} before ${limit}, more later`
+			: `${cause} ${from}, more after ${limit}`;
 	}
-	if (last.end > span.end && getNearEnd(outlook, last) === null) {
+	if (!last.next || (last.end > span.end && !getNearEnd(outlook, last))) {
 		return `${cause} ${startsNow ? "from now on" : from}`;
 	}
 	const when = describePeriod(briefing, first.start, last.end);
@@ -78,14 +84,21 @@ function explainForecast(briefing: Briefing): string {
 	return startsNow ? `${cause} ${when}` : `${cause}, ${when}`;
 }
 
-function isDecidedByChance({ need, peakChance }: UmbrellaAdvice): boolean {
-	return need === "maybe" || peakChance >= LIKELY_RAIN_PERCENT;
+function nameSpanEnd({ outlook, guidance, format }: Briefing): string {
+	const { end, endsAtDark } = guidance.umbrella.span;
+	if (endsAtDark) return "dark";
+	const { hour, minute } = readWallClock(end, outlook.timeZone);
+	return hour === 0 && minute === 0 ? "midnight" : format.time(end);
 }
 
 /** Changes ahead gives a whole spell's figure, which may exceed the span's. */
 function exceeds(spell: RainSpell, umbrella: UmbrellaAdvice): boolean {
+	const { start, end } = umbrella.span;
+	if (!isDecidedByChance(umbrella))
+		return spell.hours.some(
+			(hour) => (hour.start < start || hour.end > end) && isWet(hour),
+		);
 	return (
-		!isDecidedByChance(umbrella) ||
 		spell.peakChance > umbrella.peakChance ||
 		(spell.need === "yes" && umbrella.need !== "yes")
 	);
@@ -104,38 +117,49 @@ function nameDecidingValue({ guidance, format }: Briefing): string {
 
 function explainNoNeed(briefing: Briefing): string {
 	const { outlook, guidance, format } = briefing;
-	const { spells, span, before, after, type } = guidance.umbrella;
+	const { spells, span, before, after, type, totalMm } = guidance.umbrella;
 	const later = after && `${nameRain(after)} from ${format.time(after.start)}`;
 
 	const [drops] = spells;
+	const dry = drops || totalMm > 0 ? "Mostly dry" : "Dry";
 	if (before) {
-		const early = `${nameRain(before)} ${describePeriod(briefing, before.start, before.end)}`;
-		return joinSentences(
-			`${early}, then a ${drops ? "mostly dry" : "dry"} day`,
-			later,
-		);
+		const early = describeEarlyRain(briefing, before);
+		return joinSentences(`${early}, then a ${dry.toLowerCase()} day`, later);
 	}
 	if (drops) {
-		const when =
-			drops.start === outlook.now.start
-				? "now"
-				: `from ${format.time(drops.start)}`;
+		const startsNow = drops.start === outlook.now.start;
+		const when = startsNow ? "now" : `from ${format.time(drops.start)}`;
 		if (drops.need !== "none") {
-			const limit = span.endsAtDark ? "dark" : format.time(span.end);
-			return `${nameRain(drops)} ${when}, but little before ${limit}`;
+			const limit = nameSpanEnd(briefing);
+			return startsNow
+				? `Little ${drops.type} before ${limit}, ${drops.need === "yes" ? "more" : "maybe more"} later`
+				: `${nameRain(drops)} ${when}, but little before ${limit}`;
 		}
 		const few = nameRain({ ...drops, type, need: "none" });
 		return joinSentences(`${few} ${when}`, after?.need !== "none" && later);
 	}
 	if (later)
-		return joinSentences(
-			span.endsAtDark ? "Dry until dark" : "Dry for now",
-			later,
-		);
-	if (!coversLookAhead(outlook)) return "Dry for now";
-	return readWallClock(outlook.time, outlook.timeZone).hour >= EVENING_HOUR
-		? "Dry this evening and tonight"
-		: "Dry for the rest of the day";
+		return `${dry} ${span.endsAtDark ? "until dark" : "for now"}. ${later}`;
+	return `${dry} ${sayHowLongDry(briefing)}`;
+}
+
+/** It gets an end only if the rest of the night is dry. */
+function describeEarlyRain(briefing: Briefing, early: RainSpell): string {
+	const { span, spells } = briefing.guidance.umbrella;
+	const name = nameRain(spells[0]?.start === early.start ? spells[0] : early);
+	const goesOn = briefing.outlook.hours.some(
+		(hour) =>
+			hour.start >= early.end && hour.start <= span.start && mayRain(hour),
+	);
+	return `${name} ${goesOn ? "before dawn" : describePeriod(briefing, early.start, early.end)}`;
+}
+
+function sayHowLongDry({ outlook }: Briefing): string {
+	const seesDayOut = outlook.hours.length > getRestOfToday(outlook).length;
+	if (!seesDayOut || !coversLookAhead(outlook)) return "for now";
+	if (isDayAhead(outlook)) return "all day";
+	const { hour } = readWallClock(outlook.time, outlook.timeZone);
+	return hour < DAYTIME.untilHour ? "for the rest of the day" : "tonight";
 }
 
 function describePeriod(

@@ -23,7 +23,7 @@ const daily = makeSnapshot().daily.map((day, index) => ({
 }));
 
 test.beforeEach(async ({ app }) => {
-	await app.serve("/weather", makeSnapshot({ daily }));
+	await app.serve("/weather", makeSnapshot({ daily, all: { uvIndex: 0 } }));
 	await app.serve(
 		"/air-quality",
 		makeAir(1, { levels: { 3: 2, 20: 4, 21: 1 } }),
