@@ -27,6 +27,8 @@ test.each([
 	expect(makeBriefing({ all, aqi }).guidance.comfort.rating).toBe(rating);
 });
 
+const LATE = "2027-03-02T22:10:00Z";
+
 const WARNING = {
 	title: "Tornado Watch",
 	source: "Weather office",
@@ -49,11 +51,36 @@ test.each([
 	["Very high UV until 18:00", { hours: between(0, 18, { uvIndex: 9 }) }],
 	["Poor air quality", { aqi: 4 }],
 	[
-		"Poor air quality until 09:00. Best from 09:00 to 10:00",
+		"Poor air quality. Best from 09:00",
 		{ air: makeAir(4, { levels: { 1: 1 } }) },
 	],
+	[
+		"Very poor air quality. Better from 00:00",
+		{ at: LATE, air: makeAir(5, { at: LATE, levels: { 1: 4, 2: 2 } }) },
+	],
+	["Feels like −13°", { all: { temp: -10, feelsLike: -13 } }],
+	["Feels like 36°", { all: { temp: 33, feelsLike: 36 } }],
+	["Pleasant at 20°. Good until 14:00", { hours: { 14: { precipMm: 2 } } }],
+	["Pleasant at 20°, but it may be wet", { all: { precipMm: 0.2 } }],
+	["Pleasant at 20°, but raining", { current: { conditionCode: "Rain" } }],
 	["Pleasant at 20°. Mind the official warning", { warnings: [WARNING] }],
 	["Pleasant at 20°", { warnings: [WARNING], now: "2027-03-02T12:00:00Z" }],
 ])("says: %s", (reason, weather) => {
 	expect(explainComfort(makeBriefing(weather))).toBe(reason);
 });
+
+test.each([
+	["16:00", 17, 20, "Hot at 30°. Best from 17:00 to 20:00"],
+	["19:00", 20, 30, "Hot at 30°. Best from 20:00"],
+	["21:00", 23, 30, "Hot at 30°. Cooler from 23:00"],
+])(
+	"dusk and bedtime end no stretch: at %s, mild from hour %s to %s",
+	(time, start, end, reason) => {
+		const briefing = makeBriefing({
+			at: `2027-03-02T${time}:00Z`,
+			all: { temp: 30 },
+			hours: between(start, end, { temp: 22 }),
+		});
+		expect(explainComfort(briefing)).toBe(reason);
+	},
+);

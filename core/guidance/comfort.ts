@@ -8,12 +8,14 @@ import {
 	VERY_HIGH_UV,
 	whole,
 } from "../weather/measures";
-import { getRestOfToday, type Hour, type Outlook } from "../weather/outlook";
-import { findNearEnd, findRuns, type Run } from "../weather/runs";
+import { getTodayBetween, type Hour, type Outlook } from "../weather/outlook";
+import { isWet } from "../weather/precipitation";
+import { findNearEnd, findRuns } from "../weather/runs";
 import { mayRain } from "./rainSpells";
 
 const PLEASANT_CELSIUS = { min: 18, max: 24 };
 const BEARABLE_FELT_CELSIUS = { min: 0, max: 32 };
+const WAKING = { fromHour: 6, untilHour: 22 };
 
 export type Comfort = "poor" | "fair" | "good";
 
@@ -64,19 +66,25 @@ export function judgeComfort(hour: Hour): Comfort {
 	return discomfort ? DISCOMFORT_RATINGS[discomfort] : "good";
 }
 
+interface Stretch {
+	start: number;
+	/** Null when it outlasts the day or the forecast. */
+	end: number | null;
+}
+
 export interface ComfortAdvice {
 	rating: Comfort;
 	discomfort: Discomfort | null;
-	/** When the discomfort ends or, with none, when the good spell does. */
+	/** When the discomfort ends or, with none, when the good, dry spell does. */
 	until: number | null;
 	/** Today's most comfortable stretch, when it beats now. */
-	bestStretch: Run | undefined;
+	bestStretch: Stretch | undefined;
 }
 
 export function adviseComfort(outlook: Outlook): ComfortAdvice {
 	const [discomfort, holds] = findDiscomfort(outlook.now) ?? [
 		null,
-		(hour: Hour): boolean => judgeComfort(hour) === "good",
+		(hour: Hour): boolean => judgeComfort(hour) === "good" && !isWet(hour),
 	];
 	// The end of the air forecast is not the end of bad air.
 	const isAir = discomfort === "poorAir" || discomfort === "moderateAir";
@@ -115,21 +123,34 @@ function measureExcess(
 	return value === null ? 0 : Math.max(0, band.min - value, value - band.max);
 }
 
-function findBestStretch(outlook: Outlook): Run | undefined {
+function findBestStretch(outlook: Outlook): Stretch | undefined {
 	const { now } = outlook;
-	const today = getRestOfToday(outlook);
-	const hasDaylight = today.some((hour) => hour.isDaylight);
-	const candidates = today.filter(
-		(hour) =>
-			(hour.isDaylight || !hasDaylight) &&
-			!mayRain(hour) &&
-			// Without a forecast there is no reason to think that bad air will clear.
-			!(hour.aqi === null && reaches(now.aqi, MODERATE_AIR)) &&
-			!reaches(hour.aqi, POOR_AIR) &&
-			measureStrain(hour) <= measureStrain(now) - NOTICEABLE_STRAIN,
-	);
+	// Without a forecast there is no reason to think that bad air will clear.
+	const isKnown = (hour: Hour): boolean =>
+		hour.aqi !== null || !reaches(now.aqi, MODERATE_AIR);
+	const beatsNow = (hour: Hour): boolean =>
+		isKnown(hour) &&
+		!mayRain(hour) &&
+		!reaches(hour.aqi, POOR_AIR) &&
+		measureStrain(hour) <= measureStrain(now) - NOTICEABLE_STRAIN;
+
+	const waking = getTodayBetween(outlook, WAKING);
+	const light = waking.filter((hour) => hour.isDaylight);
+	const candidates = (light.length > 0 ? light : waking).filter(beatsNow);
 	const least = Math.min(...candidates.map(measureStrain));
-	return findRuns(candidates, (hour) => measureStrain(hour) <= least + 1).find(
-		(run) => run.hours.some((hour) => measureStrain(hour) === least),
+	const best = candidates.find((hour) => measureStrain(hour) === least);
+	if (!best) return undefined;
+
+	const isAsGood = (hour: Hour): boolean =>
+		beatsNow(hour) && measureStrain(hour) <= least + 1;
+	const run = findRuns(
+		outlook.hours.filter(isKnown),
+		(hour) => waking.includes(hour) && isAsGood(hour),
+	).find(({ hours }) => hours.includes(best));
+	return (
+		run && {
+			start: run.start,
+			end: run.next && !isAsGood(run.next) ? run.end : null,
+		}
 	);
 }

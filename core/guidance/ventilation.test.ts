@@ -28,7 +28,7 @@ test.each([
 	],
 	["20° outside, and dry for hours", { aqi: 2 }],
 	["20° outside, and dry for hours", {}],
-	["20° outside. Good until 12:00, then hot", { hours: { 12: { temp: 29 } } }],
+	["20° outside. Too hot from 12:00", { hours: { 12: { temp: 29 } } }],
 	[
 		"20° outside, but watch for rain from 10:00",
 		{ hours: { 10: { precipProb: 40 } } },
@@ -41,6 +41,15 @@ test.each([
 	["85% humidity. A few minutes will do", { all: { humidity: 85 } }],
 	["Raining now. Open up from 09:00", { current: { conditionCode: "Rain" } }],
 	["Rain for hours", { all: { precipMm: 1 } }],
+	["Rain this hour. Open up from 09:00", { hours: { 8: { precipMm: 1 } } }],
+	[
+		"Rain until 10:00",
+		{ all: { temp: 2 }, hours: { 8: { precipMm: 1 }, 9: { precipProb: 70 } } },
+	],
+	[
+		"Very poor air quality. Better from 10:00",
+		{ air: makeAir(5, { levels: { 1: 4, 2: 3 } }) },
+	],
 	["Poor air quality for now", { aqi: 4 }],
 	[
 		"Poor air quality. Open up 10:00–12:00",

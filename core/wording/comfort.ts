@@ -3,7 +3,7 @@ import { AIRING_CELSIUS } from "../guidance/ventilation";
 import { getFeltTemp, whole } from "../weather/measures";
 import { isWet } from "../weather/precipitation";
 import type { Briefing } from "./briefing";
-import { joinSentences, nameAir, nameUv } from "./phrases";
+import { FALLING_NAMES, joinSentences, nameAir, nameUv } from "./phrases";
 
 export const COMFORT_VERDICTS: Record<Comfort, string> = {
 	good: "Good outside",
@@ -11,8 +11,10 @@ export const COMFORT_VERDICTS: Record<Comfort, string> = {
 	poor: "Poor outside",
 };
 
-/** How a cause that is named with its value lets up. Others just end. */
+/** How a cause lets up. UV just ends. */
 const RELIEF: Partial<Record<Discomfort, string>> = {
+	poorAir: "Better",
+	moderateAir: "Better",
 	freezing: "Milder",
 	sweltering: "Cooler",
 	cool: "Milder",
@@ -27,12 +29,14 @@ export function explainComfort(briefing: Briefing): string {
 	const cause = nameCause(briefing);
 	if (outlook.warnings.length > 0)
 		return joinSentences(cause, "Mind the official warning");
-	if (discomfort === null && isWet(outlook.now))
-		return `${cause}, but it may be wet`;
+	if (discomfort === null && isWet(outlook.now)) {
+		const falling = FALLING_NAMES[outlook.now.precipType ?? "rain"];
+		return `${cause}, but ${outlook.isFalling ? falling.toLowerCase() : "it may be wet"}`;
+	}
 
+	const to = bestStretch?.end ? ` to ${format.time(bestStretch.end)}` : "";
 	const best =
-		bestStretch &&
-		`Best from ${format.time(bestStretch.start)} to ${format.time(bestStretch.end)}`;
+		bestStretch && `Best from ${format.time(bestStretch.start)}${to}`;
 	if (until === null) return joinSentences(cause, best);
 	if (discomfort === null)
 		return joinSentences(cause, best ?? `Good until ${format.time(until)}`);
@@ -54,9 +58,8 @@ function nameCause({ outlook: { now }, guidance, format }: Briefing): string {
 		case "moderateAir":
 			return nameAir(now);
 		case "freezing":
-			return `Feels freezing at ${format.temp(getFeltTemp(now))}`;
 		case "sweltering":
-			return `Feels very hot at ${format.temp(getFeltTemp(now))}`;
+			return `Feels like ${format.temp(getFeltTemp(now))}`;
 		// The same words as the ventilation card, which stands just above.
 		case "cool":
 			return `${whole(now.temp) < AIRING_CELSIUS.min ? "Cold" : "Cool"} at ${temp}`;

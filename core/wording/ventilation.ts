@@ -6,7 +6,7 @@ import {
 } from "../guidance/ventilation";
 import { DAY_MS } from "../time/durations";
 import { coversLookAhead, isWithinLookAhead } from "../weather/outlook";
-import type { Run } from "../weather/runs";
+import { getNearEnd, type Run } from "../weather/runs";
 import type { Briefing } from "./briefing";
 import { FALLING_NAMES, joinSentences, nameAir, nameRain } from "./phrases";
 
@@ -20,16 +20,16 @@ export const VENTILATION_VERDICTS: Record<VentilationState, string> = {
 const LONGEST_RANGE_MS = DAY_MS / 2;
 
 const WHAT_FOLLOWS: Record<AiringObstacle, string> = {
-	poorAir: "poor air",
-	wet: "wet",
-	moderateAir: "worse air",
-	cold: "cold",
-	hot: "hot",
-	humid: "damp",
+	poorAir: "Poor air",
+	wet: "Wet",
+	moderateAir: "Worse air",
+	cold: "Too cold",
+	hot: "Too hot",
+	humid: "Too damp",
 };
 
 export function explainVentilation(briefing: Briefing): string {
-	const { outlook, guidance, format } = briefing;
+	const { guidance, format } = briefing;
 	const { state, obstacle, obstacleEnd, bestWindow } = guidance.ventilation;
 	if (obstacle === null) return explainOpen(briefing);
 
@@ -41,15 +41,29 @@ export function explainVentilation(briefing: Briefing): string {
 				? `from ${format.time(bestWindow.start)}`
 				: format.range(bestWindow.start, end);
 		return joinSentences(
-			obstacle === "wet" ? `${cause} now` : cause,
+			obstacle === "wet" ? cause + sayHowSoon(briefing) : cause,
 			`Open up ${when}`,
 		);
 	}
 	if (state === "brief") return joinSentences(cause, "A few minutes will do");
-	if (obstacleEnd !== null) return `${cause} until ${format.time(obstacleEnd)}`;
+	if (obstacle === "wet") return `${cause} ${sayHowLong(briefing)}`;
 	// Bad air with no end may only lack a forecast.
-	const isLasting = obstacle === "wet" && coversLookAhead(outlook);
-	return `${cause} ${isLasting ? "for hours" : "for now"}`;
+	return obstacleEnd === null
+		? `${cause} for now`
+		: joinSentences(cause, `Better from ${format.time(obstacleEnd)}`);
+}
+
+/** "Rain now" would contradict an observation that says "Cloudy". */
+function sayHowSoon({ outlook }: Briefing): string {
+	if (outlook.isFalling) return " now";
+	return findRainSpells(outlook.hours)[0]?.need === "yes" ? " this hour" : "";
+}
+
+/** To the spell's end, as on the umbrella card and in Changes ahead. */
+function sayHowLong({ outlook, format }: Briefing): string {
+	const end = getNearEnd(outlook, findRainSpells(outlook.hours)[0]);
+	if (end !== null) return `until ${format.time(end)}`;
+	return coversLookAhead(outlook) ? "for hours" : "for now";
 }
 
 function explainOpen(briefing: Briefing): string {
@@ -83,7 +97,7 @@ function explainOpen(briefing: Briefing): string {
 	}
 	return closer === "wet" && spell?.start === end
 		? `${lead}, and dry until ${format.time(end)}`
-		: `${lead}. Good until ${format.time(end)}, then ${WHAT_FOLLOWS[closer]}`;
+		: `${lead}. ${WHAT_FOLLOWS[closer]} from ${format.time(end)}`;
 }
 
 /** A clock time a day or more away would be taken for today's. */
