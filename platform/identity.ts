@@ -1,4 +1,5 @@
 import type { Identity } from "@/services/Identity";
+import { onWriteByOtherTab } from "@/stores/otherTabs";
 import { trackSave } from "@/stores/storageHealth";
 import { installIdSchema } from "@coatcheck/core/api/installs";
 import { toInstant } from "@coatcheck/core/time/instant";
@@ -9,10 +10,11 @@ const ID_KEY = "coatcheck.installId";
 const FIRST_LAUNCH_KEY = "coatcheck.firstLaunch";
 
 let installId: Promise<string> | null = null;
+onWriteByOtherTab(ID_KEY, () => (installId = null));
 
 async function makeId(): Promise<string> {
 	const id = randomUUID();
-	await trackSave(ID_KEY, writeSecret(ID_KEY, id));
+	await trackSave(ID_KEY, () => writeSecret(ID_KEY, id));
 	return id;
 }
 
@@ -36,8 +38,7 @@ export const identity: Identity = {
 	async getFirstLaunch(now) {
 		const stored = Date.parse((await readSecret(FIRST_LAUNCH_KEY)) ?? "");
 		if (stored > 0) return stored;
-		await trackSave(
-			FIRST_LAUNCH_KEY,
+		await trackSave(FIRST_LAUNCH_KEY, () =>
 			writeSecret(FIRST_LAUNCH_KEY, toInstant(now)),
 		);
 		return now;

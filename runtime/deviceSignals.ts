@@ -1,3 +1,4 @@
+import { retryFailedSaves } from "@/stores/storageHealth";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import {
 	addNetworkStateListener,
@@ -18,4 +19,7 @@ export function watchDeviceSignals(): void {
 		focusManager.setFocused(state !== "background");
 	AppState.addEventListener("change", handleAppState);
 	handleAppState(AppState.currentState);
+
+	// Whoever frees some storage leaves the app to do it.
+	focusManager.subscribe(retryFailedSaves);
 }

@@ -8,19 +8,40 @@ import {
 	type UseBoundStore,
 } from "zustand";
 import { persist, type PersistStorage } from "zustand/middleware";
+import { onWriteByOtherTab } from "./otherTabs";
 import { trackSave } from "./storageHealth";
 
 const VERSION = 1;
 
-const envelopeSchema = z.object({
-	state: z.record(z.unknown()),
-	version: z.number(),
-});
+const envelopeSchema = z.object({ state: z.record(z.unknown()) });
 type Stored = z.infer<typeof envelopeSchema>["state"];
 
 export type SavedStore<State> = UseBoundStore<
 	Mutate<StoreApi<State>, [["zustand/persist", Stored]]>
 >;
+
+const unreadKeys = new Set<string | undefined>();
+
+const storage: PersistStorage<Stored> = {
+	async getItem(key) {
+		const text = await AsyncStorage.getItem(key).catch(
+			() => void unreadKeys.add(key),
+		);
+		if (!text) return null;
+		try {
+			// Another version can only be a newer one. Told so, zustand would rewrite it.
+			return { ...envelopeSchema.parse(JSON.parse(text)), version: VERSION };
+		} catch {
+			return null;
+		}
+	},
+	setItem: (key, value) =>
+		trackSave(key, async () => {
+			if (unreadKeys.has(key)) throw new Error(`${key} was never read`);
+			await AsyncStorage.setItem(key, JSON.stringify(value));
+		}),
+	removeItem: (key) => AsyncStorage.removeItem(key),
+};
 
 /** A store that outlives the app. A damaged field falls back alone to its default. */
 export function createSavedStore<State extends object>(
@@ -28,13 +49,12 @@ export function createSavedStore<State extends object>(
 	fields: { [Field in keyof State]: Parser<State[Field]> },
 	defaults: NoInfer<State>,
 ): SavedStore<State> {
-	return create<State>()(
+	const key = `coatcheck.${name}`;
+	const store = create<State>()(
 		persist(() => defaults, {
-			name: `coatcheck.${name}`,
+			name: key,
 			version: VERSION,
-			storage: createStorage(),
-			// Another version can only be a newer one: read what we understand of it.
-			migrate: (stored) => stored as Stored,
+			storage,
 			merge(stored = {}) {
 				const state: Stored = { ...(stored as Stored), ...defaults };
 				for (const [field, schema] of Object.entries<Parser<unknown>>(fields)) {
@@ -46,35 +66,13 @@ export function createSavedStore<State extends object>(
 			},
 		}),
 	);
-}
-
-function createStorage(): PersistStorage<Stored> {
-	let isUnread = false;
-	return {
-		async getItem(key) {
-			const text = await AsyncStorage.getItem(key).catch(
-				() => void (isUnread = true),
-			);
-			try {
-				return text ? envelopeSchema.parse(JSON.parse(text)) : null;
-			} catch {
-				return null;
-			}
-		},
-		setItem: (key, value) =>
-			trackSave(
-				key,
-				// What could not be read may be whole, so defaults must not replace it.
-				isUnread
-					? Promise.reject(new Error(`${key} was never read`))
-					: AsyncStorage.setItem(key, JSON.stringify(value)),
-			),
-		removeItem: (key) => AsyncStorage.removeItem(key),
-	};
+	onWriteByOtherTab(key, () => void store.persist.rehydrate());
+	return store;
 }
 
 interface Restorable {
 	persist: {
+		getOptions(): { name?: string };
 		hasHydrated(): boolean;
 		onFinishHydration(listener: () => void): unknown;
 	};
@@ -85,4 +83,9 @@ export function whenRestored(store: Restorable): Promise<void> {
 		if (store.persist.hasHydrated()) resolve();
 		else store.persist.onFinishHydration(() => resolve());
 	});
+}
+
+/** What could not be read may be whole, so the store's defaults must replace nothing. */
+export function isUnread(store: Restorable): boolean {
+	return unreadKeys.has(store.persist.getOptions().name);
 }

@@ -5,12 +5,15 @@ export const useStorageHealth = create<{ unsaved: string[] }>(() => ({
 	unsaved: [],
 }));
 
+const latestWrites = new Map<string, () => Promise<void>>();
+
 /** Turns a failed write into a notice on screen; the app goes on from memory. */
 export async function trackSave(
 	key: string,
-	write: Promise<void>,
+	write: () => Promise<void>,
 ): Promise<void> {
-	const hasFailed = await write.then(
+	latestWrites.set(key, write);
+	const hasFailed = await write().then(
 		() => false,
 		() => true,
 	);
@@ -21,4 +24,10 @@ export async function trackSave(
 			? [...unsaved, key]
 			: unsaved.filter((each) => each !== key),
 	});
+}
+
+export function retryFailedSaves(): void {
+	const { unsaved } = useStorageHealth.getState();
+	for (const [key, write] of latestWrites)
+		if (unsaved.includes(key)) void trackSave(key, write);
 }

@@ -2,6 +2,7 @@ import type { InstallResources } from "@/services/Backend";
 import { useInstall } from "@/stores/install";
 import { listPlaces, usePlaces } from "@/stores/places";
 import { usePlus } from "@/stores/plus";
+import { isUnread } from "@/stores/savedStore";
 import { useNotificationPrefs, useSettings } from "@/stores/settings";
 import type { InstallBody } from "@coatcheck/core/api/installs";
 import { roundPosition } from "@coatcheck/core/places/position";
@@ -29,15 +30,25 @@ export function readServerCopy(): ServerCopy | null {
 			pushToken,
 		},
 		purchase: usePlus.getState().proof ?? undefined,
-		prefs: {
-			...useNotificationPrefs.getState(),
-			...displayPrefsSchema.parse(useSettings.getState()),
-		},
-		places: listPlaces(usePlaces.getState()).map((place) => ({
-			...place,
-			...roundPosition(place),
-		})),
+		prefs: readPrefs(),
+		places: readPlaces(),
 	};
+}
+
+function readPrefs(): ServerCopy["prefs"] {
+	if (isUnread(useNotificationPrefs) || isUnread(useSettings)) return undefined;
+	return {
+		...useNotificationPrefs.getState(),
+		...displayPrefsSchema.parse(useSettings.getState()),
+	};
+}
+
+function readPlaces(): ServerCopy["places"] {
+	if (isUnread(usePlaces)) return undefined;
+	return listPlaces(usePlaces.getState()).map((place) => ({
+		...place,
+		...roundPosition(place),
+	}));
 }
 
 export function onServerCopyChange(listener: () => void): void {

@@ -4,8 +4,12 @@ import { expect, test, vi } from "vitest";
 vi.mock("react-native", () => ({ Platform: { select: ({ ios }) => ios } }));
 
 /** `server.answer` may reject a write; `server.writes` lists every one tried. */
-async function launch(stores) {
-	const { services, readStore } = await launchHeadless(stores);
+async function launch(stores?, unreadable?) {
+	const { services, readStore, storage, disk } = await launchHeadless(stores);
+	storage.getItem.mockImplementation(async (key) => {
+		if (key === `coatcheck.${unreadable}`) throw new Error("Disk I/O error");
+		return disk.get(key);
+	});
 	const server = { writes: [], bodies: {}, isNew: false, answer: () => {} };
 	async function receive(name, body) {
 		server.writes.push(name);
@@ -146,3 +150,16 @@ test("a write that is answered after Delete all data leaves no trace", async () 
 	expect(server.writes).toEqual(["install", "prefs", "places", "delete"]);
 	expect(readStore("outbox")).toEqual({ settled: {}, deletions: [] });
 });
+
+test.each([
+	["places", ["install", "prefs"]],
+	["notifications", ["install", "places"]],
+	["settings", ["install", "places"]],
+])(
+	"%s that could not be read are not replaced by defaults on the server",
+	async (name, writes) => {
+		const { server, start } = await launch({}, name);
+		await start();
+		expect(server.writes).toEqual(writes);
+	},
+);

@@ -1,5 +1,7 @@
+import { NO_AIR_READING } from "@coatcheck/core/air/report";
 import { toInstant } from "@coatcheck/core/time/instant";
 import { onTestFinished, vi } from "vitest";
+import { findTown } from "./places";
 import { makeSnapshot } from "./weather";
 import { BRISTOL, FINE_TOKYO, NOW, RAIN_AT_THREE, TOKYO } from "./widgets";
 
@@ -21,11 +23,12 @@ export async function launchHeadless(stores = {}) {
 	vi.useFakeTimers({ now: NOW });
 	onTestFinished(() => vi.useRealTimers());
 	const disk = new Map();
+	const storage = {
+		getItem: vi.fn(async (key) => disk.get(key) ?? null),
+		setItem: vi.fn(async (key, value) => void disk.set(key, value)),
+	};
 	vi.doMock("@react-native-async-storage/async-storage", () => ({
-		default: {
-			getItem: async (key) => disk.get(key) ?? null,
-			setItem: async (key, value) => void disk.set(key, value),
-		},
+		default: storage,
 	}));
 	vi.doMock("expo-crypto", () => import("node:crypto"));
 	vi.doMock("expo-localization", () => ({
@@ -56,6 +59,8 @@ export async function launchHeadless(stores = {}) {
 			getInstallId: async () => "id",
 			renewInstallId: async () => {},
 		},
+		backend: { getAirQuality: async () => NO_AIR_READING },
+		placeSearch: { findNearest: async () => findTown("Rome") },
 		billing: { getEntitlement: vi.fn() },
 		weather: {
 			getSnapshot: vi.fn(async ({ timeZone }) =>
@@ -69,6 +74,8 @@ export async function launchHeadless(stores = {}) {
 	};
 	return {
 		services,
+		disk,
+		storage,
 		readStore: (name) => JSON.parse(disk.get(`coatcheck.${name}`)).state,
 	};
 }

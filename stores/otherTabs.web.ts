@@ -1,0 +1,6 @@
+/** Tabs share their storage: one that missed a change would later write over it. */
+export function onWriteByOtherTab(key: string, handler: () => void): void {
+	window.addEventListener("storage", (event) => {
+		if (event.key === key) handler();
+	});
+}
