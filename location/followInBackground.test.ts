@@ -1,23 +1,23 @@
-import { launchHeadless } from "@/test/support/headlessApp";
+import { launchHeadless, RENEWING_PLUS } from "@/test/support/headlessApp";
 import { findTown } from "@/test/support/places";
 import { NOW } from "@/test/support/widgets";
-import { NO_AIR_READING } from "@coatcheck/core/air/report";
+import { toInstant } from "@coatcheck/core/time/instant";
 import { expect, test, vi } from "vitest";
 
 vi.mock("react-native", () => ({ Platform: { select: ({ ios }) => ios } }));
 
 const INSTALL = { firstLaunchAt: NOW, isOnboarded: true, pushToken: "abc" };
 
-async function wakeWith(position, stores) {
+async function wakeWith(position, stores?, getEntitlement?) {
 	const { services, readStore } = await launchHeadless({
 		install: INSTALL,
 		location: { followsInBackground: true },
 		...stores,
 	});
 	Object.assign(services, {
-		placeSearch: { findNearest: async () => findTown("Rome") },
+		billing: { getEntitlement },
 		backend: {
-			getAirQuality: async () => NO_AIR_READING,
+			...services.backend,
 			register: async () => ({}),
 			replace: vi.fn(),
 		},
@@ -60,3 +60,24 @@ test.each([
 	expect(backgroundLocator.setRunning).toHaveBeenCalledExactlyOnceWith(false);
 	expect(readStore("places").current.name).toBe("Bristol");
 });
+
+test.each([
+	["has renewed it", async () => RENEWING_PLUS, "Rome"],
+	["can't be reached", () => Promise.reject(new Error("Offline")), "Rome"],
+	[
+		"has ended it",
+		async () => ({ ...RENEWING_PLUS, isPlus: false }),
+		"Bristol",
+	],
+])(
+	"past Plus's stored end, following depends on a store that %s",
+	async (_name, getEntitlement, town) => {
+		const entitlement = { ...RENEWING_PLUS, expiresAt: toInstant(NOW - 1) };
+		const stores = {
+			install: { ...INSTALL, firstLaunchAt: 1 },
+			plus: { entitlement },
+		};
+		const { readStore } = await wakeWith(ROME, stores, getEntitlement);
+		expect(readStore("places").current.name).toBe(town);
+	},
+);

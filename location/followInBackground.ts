@@ -1,14 +1,15 @@
+import { recheckPlusIfDue } from "@/plus/checkEntitlement";
 import { restoreState } from "@/runtime/restoreState";
 import type { Services } from "@/services/Services";
 import { useInstall } from "@/stores/install";
 import { useLocationChoices } from "@/stores/location";
 import { getCurrentLocation, usePlaces } from "@/stores/places";
-import { readStanding } from "@/stores/plus";
+import { readStanding, readWillRenew } from "@/stores/plus";
 import { useNotificationPrefs } from "@/stores/settings";
 import { onServerCopyChange } from "@/sync/serverCopy";
 import { flushWrites } from "@/sync/writeQueue";
 import type { Fix } from "@coatcheck/core/location/planRefresh";
-import { getAccess, mayUse } from "@coatcheck/core/plus/gate";
+import { getAccessUntilRecheck, mayUse } from "@coatcheck/core/plus/gate";
 import { focusManager } from "@tanstack/react-query";
 import { refreshIfDue } from "./refresher";
 
@@ -16,10 +17,11 @@ import { refreshIfDue } from "./refresher";
 function isWanted(now: number): boolean {
 	const current = getCurrentLocation(usePlaces.getState());
 	const { changeAlertsEnabled } = useNotificationPrefs.getState();
+	const standing = { ...readStanding(), willRenew: readWillRenew() };
 	return (
 		useLocationChoices.getState().followsInBackground &&
 		useInstall.getState().pushToken !== null &&
-		mayUse(getAccess(readStanding(), now), "alerts") &&
+		mayUse(getAccessUntilRecheck(standing, now), "alerts") &&
 		current !== null &&
 		(current.summariesEnabled || (current.alertsEnabled && changeAlertsEnabled))
 	);
@@ -54,7 +56,8 @@ export async function followInBackground(
 	fix: Fix,
 ): Promise<void> {
 	await restoreState(services);
+	await recheckPlusIfDue(services).catch(() => {});
 	if (!isWanted(services.now())) return switchTask(services);
-	await refreshIfDue(services, { fix }).done;
+	await refreshIfDue(services, { fix, isInBackground: true }).done;
 	await flushWrites(services);
 }

@@ -3,7 +3,7 @@ import { useLocationChoices, useLocationStatus } from "@/stores/location";
 import { selectPlace } from "@/stores/places";
 import { MINUTE_MS } from "@coatcheck/core/time/durations";
 import { onlineManager } from "@tanstack/react-query";
-import { refreshIfDue, retryMove } from "./refresher";
+import { refreshIfDue, retryMove, type Occasion } from "./refresher";
 import { watchPosition } from "./watchPosition";
 
 let restartWatch: (() => void) | undefined;
@@ -12,8 +12,8 @@ let restartWatch: (() => void) | undefined;
 export function followInForeground(services: Services): () => void {
 	let timer: ReturnType<typeof setTimeout> | undefined;
 
-	function look(news?: Parameters<typeof refreshIfDue>[1]): void {
-		const { waitMs } = refreshIfDue(services, news);
+	function look(occasion?: Occasion): void {
+		const { waitMs } = refreshIfDue(services, occasion);
 		clearTimeout(timer);
 		// Looking each minute also catches a change of place or of the clock.
 		timer = setTimeout(() => look(), Math.min(waitMs || MINUTE_MS, MINUTE_MS));

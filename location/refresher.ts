@@ -17,6 +17,12 @@ let journey: Pick<RefreshFacts, "pending" | "lastAttempt"> = {
 	lastAttempt: null,
 };
 
+export interface Occasion {
+	fix?: Fix | null;
+	isReturning?: boolean;
+	isInBackground?: boolean;
+}
+
 interface Refresh {
 	waitMs: number;
 	done: Promise<unknown>;
@@ -25,10 +31,7 @@ interface Refresh {
 /** Asks planRefresh what is due, and does it. */
 export function refreshIfDue(
 	services: Services,
-	{
-		fix = null,
-		isReturning = false,
-	}: { fix?: Fix | null; isReturning?: boolean } = {},
+	{ fix = null, isReturning = false, isInBackground = false }: Occasion = {},
 ): Refresh {
 	const now = services.now();
 	const places = usePlaces.getState();
@@ -39,6 +42,7 @@ export function refreshIfDue(
 		...journey,
 		now,
 		used,
+		hasPlace: shown !== undefined,
 		needsName: useLocationChoices.getState().needsName,
 		weatherAgeMs: shown ? readSnapshotAge(shown) : Infinity,
 		fix,
@@ -51,13 +55,17 @@ export function refreshIfDue(
 
 	const attempt = { at: now, position: move ?? used };
 	journey.lastAttempt = attempt;
-	const done = move
-		? moveCurrentPlace(
-				services,
-				move, // A later fix may have taken the move back, or started another.
-				() => journey.lastAttempt === attempt && journey.pending !== null,
-			)
-		: Promise.allSettled([shown && loadWeather(services, shown)]);
+	// A later fix may have taken the move back, or started another.
+	const isWanted = (): boolean =>
+		journey.lastAttempt === attempt && journey.pending !== null;
+	// A journey is one move after another, and a saved place on Home ages meanwhile.
+	const isOtherShown = used !== null && shown !== used && !isInBackground;
+	const done = Promise.all([
+		move && moveCurrentPlace(services, move, isWanted),
+		shown &&
+			(!move || isOtherShown) &&
+			loadWeather(services, shown).catch(() => {}),
+	]);
 	return { waitMs, done };
 }
 

@@ -1,5 +1,7 @@
 import type { Billing } from "@/services/Billing";
+import type { Services } from "@/services/Services";
 import { usePlus } from "@/stores/plus";
+import { DAY_MS } from "@coatcheck/core/time/durations";
 
 let latestCheck = 0;
 
@@ -16,4 +18,17 @@ export async function checkEntitlement(billing: Billing): Promise<boolean> {
 		}));
 	}
 	return entitlement.isPlus;
+}
+
+/** Background tasks trust that a subscription renews, so they must hear when it did not. */
+export async function recheckPlusIfDue({
+	billing,
+	now,
+}: Services): Promise<void> {
+	const { entitlement } = usePlus.getState();
+	if (!billing || !entitlement?.isPlus) return;
+	const { lastCheckedAt, expiresAt } = entitlement;
+	const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= now();
+	if (hasExpired || Math.abs(now() - Date.parse(lastCheckedAt)) >= DAY_MS)
+		await checkEntitlement(billing);
 }

@@ -1,9 +1,8 @@
-import { checkEntitlement } from "@/plus/checkEntitlement";
+import { recheckPlusIfDue } from "@/plus/checkEntitlement";
 import { queryClient } from "@/queries/client";
 import { readSnapshotAge, weatherQuery } from "@/queries/weather";
 import type { Services } from "@/services/Services";
-import { usePlus } from "@/stores/plus";
-import { DAY_MS, HOUR_MS, SECOND_MS } from "@coatcheck/core/time/durations";
+import { HOUR_MS, SECOND_MS } from "@coatcheck/core/time/durations";
 import { getWidgetPlace } from "@coatcheck/core/widgets/facts";
 import pTimeout from "p-timeout";
 import { readWidgetFacts } from "./appState";
@@ -21,7 +20,7 @@ export async function refreshWidgets(
 ): Promise<void> {
 	if (choiceIds.length === 0) return;
 	const work = Promise.allSettled([
-		recheckPlus(services),
+		recheckPlusIfDue(services),
 		...choiceIds.map((choiceId) => refreshWeather(services, choiceId)),
 	]);
 	await pTimeout(work, { milliseconds: PATIENCE_MS, message: false });
@@ -34,14 +33,4 @@ async function refreshWeather(
 	const place = getWidgetPlace(readWidgetFacts(), choiceId, services.now());
 	if (place && readSnapshotAge(place) >= WIDGET_REFRESH_MS)
 		await queryClient.fetchQuery(weatherQuery(services, place));
-}
-
-/** Widgets trust that a subscription renews, so they must hear when it did not. */
-async function recheckPlus({ billing, now }: Services): Promise<void> {
-	const { entitlement } = usePlus.getState();
-	if (!billing || !entitlement?.isPlus) return;
-	const { lastCheckedAt, expiresAt } = entitlement;
-	const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= now();
-	if (hasExpired || Math.abs(now() - Date.parse(lastCheckedAt)) >= DAY_MS)
-		await checkEntitlement(billing);
 }

@@ -21,6 +21,8 @@ export interface RefreshFacts {
 	now: number;
 	/** The position that the current place stands for. */
 	used: Position | null;
+	/** Home has a place to show, that one or a chosen one. */
+	hasPlace: boolean;
 	/** The server could not be asked for that place's name. */
 	needsName: boolean;
 	/** Of the weather on screen; infinite when there is none. */
@@ -58,11 +60,16 @@ export function planRefresh(facts: RefreshFacts): RefreshPlan {
 
 function chooseMove({
 	used,
+	hasPlace,
 	needsName,
 	pending,
 	fix,
 }: RefreshFacts): Fix | null {
-	if (!used) return fix ?? pending;
+	if (!used) {
+		const first = fix ?? pending;
+		// An old fix beats no place, but not the one that the user chose over it.
+		return first && hasPlace && first.ageMs > STALE_FIX_MS ? null : first;
+	}
 	const latest = fix && isCredible(fix, used) ? fix : pending;
 	// A step within the fix's own margin of error is jitter.
 	if (

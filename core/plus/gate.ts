@@ -5,7 +5,7 @@ import {
 } from "../prefs/notifications";
 import { HOUR_MS } from "../time/durations";
 
-export const PREVIEW_MS = 72 * HOUR_MS;
+const PREVIEW_MS = 72 * HOUR_MS;
 
 export interface Standing {
 	firstLaunchAt: number;
@@ -46,7 +46,7 @@ export function getAccess(standing: Standing, now: number): Access {
 	};
 }
 
-/** The app is rarely open at a renewal, so widgets and taps take one on trust. */
+/** The app is rarely open at a renewal, so background tasks and taps take one on trust. */
 export function getAccessUntilRecheck(
 	standing: Standing & { willRenew: boolean },
 	now: number,
