@@ -1,4 +1,5 @@
 import { CsvError, Parser } from "csv-parse";
+import type { TransformCallback } from "node:stream";
 import { quote } from "./cells";
 import type { Header } from "./header";
 import { pipeThrough } from "./streams";
@@ -12,13 +13,28 @@ interface NumberedRecord {
 	line: number;
 }
 
-// The `info` option gives lines too, but copies a dozen counters for every row.
-class NumberingParser extends Parser {
+class RowParser extends Parser {
 	lastLine?: number;
+	private unendedLength = 0;
 
+	// The `info` option gives lines too, but copies a dozen counters for every row.
 	override push(cells: string[] | null): boolean {
 		this.lastLine = this.info.lines;
+		this.unendedLength = 0;
 		return super.push(cells && { cells, line: this.lastLine });
+	}
+
+	// `max_record_size` counts no separators, so empty cells alone could fill the memory.
+	override _transform(
+		chunk: Buffer,
+		encoding: BufferEncoding,
+		done: TransformCallback,
+	): void {
+		if (this.unendedLength > MAX_ROW_LENGTH)
+			return done(new CsvError("CSV_MAX_RECORD_SIZE", "", this.options));
+		if (chunk.includes(String(this.options.delimiter)))
+			this.unendedLength += chunk.length;
+		super._transform(chunk, encoding, done);
 	}
 }
 
@@ -27,7 +43,7 @@ export async function* splitRecords(
 	text: AsyncIterable<string>,
 	header: Header,
 ): AsyncIterable<NumberedRecord> {
-	const parser = new NumberingParser({
+	const parser = new RowParser({
 		delimiter: header.separator,
 		record_delimiter: ["\r\n", "\n", "\r"],
 		from: 2,
@@ -35,12 +51,11 @@ export async function* splitRecords(
 		relax_column_count: true,
 		relax_quotes: true,
 		skip_empty_lines: true,
-		skip_records_with_empty_values: true,
 		trim: true,
 	});
 	try {
 		for await (const record of pipeThrough<NumberedRecord>(text, parser))
-			if (record.cells[0] !== CODE_FENCE) yield record;
+			if (hasContent(record)) yield record;
 	} catch (cause) {
 		if (!(cause instanceof CsvError)) throw cause;
 		const isLong = cause.code === "CSV_MAX_RECORD_SIZE";
@@ -48,6 +63,10 @@ export async function* splitRecords(
 			`The row after line ${parser.lastLine ?? header.line} ${isLong ? `is over ${MAX_ROW_LENGTH / 1024} KB, or ` : ""}has a quote that is not closed. Mend or remove it.`,
 		);
 	}
+}
+
+function hasContent({ cells }: NumberedRecord): boolean {
+	return cells[0] !== CODE_FENCE && cells.some((cell) => cell.trim());
 }
 
 /** Throws where values may have moved into the wrong columns. */

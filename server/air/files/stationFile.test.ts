@@ -50,6 +50,11 @@ describe("as people save it", () => {
 			"a BOM": `\ufeff${CLEAN}`,
 			"mixed line ends": CLEAN.replace("\nK", "\r\nK").replace("\nS", "\rS"),
 			"blank rows": `\n${CLEAN.replaceAll("\n", "\n\n  \n,,,,\n")}\n\n`,
+			"a sheet's worth of blank rows": [
+				CLEAN,
+				...Array(9).fill("\n,,,,".repeat(5000)),
+				...Array(9).fill("\n".repeat(25_000)),
+			].map((text) => Buffer.from(text)),
 			"a title": `sep=,\r\n"Air; March, 2026\r\n\r\n${CLEAN}`,
 			"a code fence": `\`\`\`csv\n${CLEAN}\n\`\`\``,
 			"other header spellings": CLEAN.replace(
@@ -151,5 +156,21 @@ test("generated damage gives sound readings or a plain refusal", async () => {
 			}
 		}),
 		{ seed: 25, numRuns: 800 },
+	);
+});
+
+function* endlessly(opening, filling) {
+	yield Buffer.from(opening);
+	for (const chunk = Buffer.alloc(20_000, filling); ;) yield chunk;
+}
+
+test.each([
+	["No known header", "", "x\n"],
+	["over 64 KB", `${OWN_HEADER}\n`, "x"],
+	["over 64 KB", `${OWN_HEADER}\n`, ","],
+	["over 64 KB", `${OWN_HEADER}\n"`, "x\n"],
+])("endless input is refused with %s", async (message, opening, filling) => {
+	await expect(readStationFile(endlessly(opening, filling))).rejects.toThrow(
+		message,
 	);
 });
