@@ -1,5 +1,7 @@
+import { orNull } from "@coatcheck/core/api/lenient";
 import { MINUTE_MS, SECOND_MS } from "@coatcheck/core/time/durations";
 import type { ResponseFailure } from "@parse/node-apn";
+import { z } from "zod/v3";
 import { backOff } from "./backOff";
 import type { PushOutcome } from "./PushSender";
 
@@ -11,6 +13,11 @@ const DEAD_TOKEN_REASONS = [
 	"BadDeviceToken",
 	"DeviceTokenNotForTopic",
 ];
+
+// A time that the database refuses would keep the whole batch from being saved.
+const deadSinceSchema = orNull(
+	z.coerce.number().positive().max(Date.UTC(9999, 0)),
+);
 
 /** APNs' word for what went wrong. node-apn turns two of them into errors. */
 export function readApnsReason({ status, response }: ApnsFailure): string {
@@ -33,7 +40,7 @@ export function toApnsOutcome(
 	});
 
 	if (DEAD_TOKEN_REASONS.includes(word)) {
-		const deadSince = Number(failure.response?.timestamp) || null;
+		const deadSince = deadSinceSchema.parse(failure.response?.timestamp);
 		return { kind: "dropToken", reason, deadSince };
 	}
 	if (!status || word === "IdleTimeout") return retry(10 * SECOND_MS);

@@ -1,14 +1,18 @@
 import { apnsError, startApns } from "@/test/support/apnsServer";
 import { makeAppleKey } from "@/test/support/keys";
-import { PUSH, retryAfter } from "@/test/support/pushOutcomes";
+import {
+	expectRetryThenDelivery,
+	PUSH,
+	retryAfter,
+	sendAnswered,
+	SENT,
+} from "@/test/support/pushOutcomes";
 import { NETWORK_FAULTS } from "@/test/support/vendorReplies";
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { pipeline } from "node:stream";
 import { expect, onTestFinished, test } from "vitest";
 import { createApnsSender } from "./apnsSender";
-
-const SENT = { kind: "sent" };
 
 async function start(options?) {
 	const apns = await startApns(options);
@@ -67,9 +71,8 @@ test.each([
 	[400, "BadDeviceToken", undefined],
 	[400, "DeviceTokenNotForTopic", undefined],
 ])("%i %s drops the token", async (status, reason, timestamp) => {
-	const { sender, answer } = await start();
-	answer(PUSH.token, apnsError(status, reason, timestamp));
-	expect(await sender.send(PUSH)).toEqual({
+	const reply = apnsError(status, reason, timestamp);
+	expect(await sendAnswered(await start(), reply)).toEqual({
 		kind: "dropToken",
 		reason: `APNs ${status} ${reason}`,
 		deadSince: timestamp ?? null,
@@ -84,9 +87,8 @@ test.each([
 	[404, "BadPath"],
 	[413, "PayloadTooLarge"],
 ])("%i %s fails and keeps the token", async (status, reason) => {
-	const { sender, answer } = await start();
-	answer(PUSH.token, apnsError(status, reason));
-	expect(await sender.send(PUSH)).toEqual({
+	const reply = apnsError(status, reason);
+	expect(await sendAnswered(await start(), reply)).toEqual({
 		kind: "failed",
 		reason: `APNs ${status} ${reason}`,
 	});
@@ -147,10 +149,7 @@ test.each(NETWORK_FAULTS)(
 	async (fault) => {
 		const { sender, answer } = await start({ timeoutMs: 500 });
 		answer(PUSH.token, fault);
-		expect(await sender.send(PUSH)).toEqual(retryAfter(10));
-		await expect
-			.poll(() => sender.send(PUSH), { timeout: 30_000 })
-			.toEqual(SENT);
+		await expectRetryThenDelivery(sender);
 	},
 );
 
@@ -170,8 +169,7 @@ test("a connection that stays open but carries nothing is replaced", async () =>
 	const host = { ...options.host, port: relay.address().port };
 	const sender = createSender({ ...options, host });
 
-	expect(await sender.send(PUSH)).toEqual(retryAfter(10));
-	await expect.poll(() => sender.send(PUSH), { timeout: 30_000 }).toEqual(SENT);
+	await expectRetryThenDelivery(sender);
 });
 
 test("a host with an unknown certificate is sent nothing", async () => {

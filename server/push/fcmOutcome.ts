@@ -1,5 +1,5 @@
 import { soundRows } from "@coatcheck/core/api/lenient";
-import { MINUTE_MS, SECOND_MS } from "@coatcheck/core/time/durations";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@coatcheck/core/time/durations";
 import { z } from "zod/v3";
 import { AccountRefusedError, type GoogleReply } from "../vendors/googleClient";
 import { nameFault } from "../vendors/Network";
@@ -8,6 +8,8 @@ import type { PushOutcome } from "./PushSender";
 
 const OUTAGE_WAIT_MS = 10 * SECOND_MS;
 const QUOTA_WAIT_MS = MINUTE_MS;
+/** A wild Retry-After must not end a place's alerts for good. */
+const LONGEST_ASKED_WAIT_MS = DAY_MS;
 
 const acceptedSchema = z.object({ name: z.string() });
 
@@ -45,7 +47,7 @@ export function toFcmOutcome(
 		return { kind: "failed", reason };
 
 	const waitMs = Math.max(
-		readRetryAfter(headers, now),
+		Math.min(readRetryAfter(headers, now), LONGEST_ASKED_WAIT_MS),
 		backOff(status === 429 ? QUOTA_WAIT_MS : OUTAGE_WAIT_MS, attempt),
 	);
 	return { kind: "retry", reason, waitMs };

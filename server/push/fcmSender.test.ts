@@ -1,11 +1,17 @@
 import { connectToFcm, fcmError, startFcm } from "@/test/support/fcmServer";
 import { googleError } from "@/test/support/googleServer";
 import { makeGoogleKey } from "@/test/support/keys";
-import { PUSH, retryAfter, SENT_AT } from "@/test/support/pushOutcomes";
+import {
+	expectRetryThenDelivery,
+	PUSH,
+	retryAfter,
+	sendAnswered,
+	SENT,
+	SENT_AT,
+} from "@/test/support/pushOutcomes";
 import { NETWORK_FAULTS } from "@/test/support/vendorReplies";
 import { expect, onTestFinished, test } from "vitest";
 
-const SENT = { kind: "sent" };
 const now = () => SENT_AT;
 
 async function start(options?) {
@@ -99,9 +105,8 @@ test.each([
 	[403, "SENDER_ID_MISMATCH"],
 	[401, "THIRD_PARTY_AUTH_ERROR"],
 ])("%i %s fails at once and keeps the token", async (status, code) => {
-	const { sender, answer } = await start();
-	answer(PUSH.token, fcmError(status, code));
-	expect(await sender.send(PUSH)).toEqual({
+	const reply = fcmError(status, code);
+	expect(await sendAnswered(await start(), reply)).toEqual({
 		kind: "failed",
 		reason: `FCM ${status} ${code}`,
 	});
@@ -115,12 +120,14 @@ test.each([
 	[500, "INTERNAL", "soon", 2, 20],
 	[503, "UNAVAILABLE", "Wed, 10 Mar 2027 03:02:00 GMT", 1, 120],
 	[503, "UNAVAILABLE", "", 30, 900],
+	[503, "UNAVAILABLE", "99999999999999", 1, 86_400],
 ])(
 	"%i %s with Retry-After %j on attempt %i waits %i s",
 	async (status, code, header, attempt, seconds) => {
-		const { sender, answer } = await start();
-		answer(PUSH.token, fcmError(status, code, { "retry-after": header }));
-		expect(await sender.send(PUSH, attempt)).toEqual(retryAfter(seconds));
+		const reply = fcmError(status, code, { "retry-after": header });
+		expect(await sendAnswered(await start(), reply, attempt)).toEqual(
+			retryAfter(seconds),
+		);
 	},
 );
 
@@ -138,16 +145,12 @@ test.each(NETWORK_FAULTS)(
 	async (fault) => {
 		const { sender, answer } = await start({ timeoutMs: 500 });
 		answer(PUSH.token, fault);
-		expect(await sender.send(PUSH)).toEqual(retryAfter(10));
-		await expect
-			.poll(() => sender.send(PUSH), { timeout: 30_000 })
-			.toEqual(SENT);
+		await expectRetryThenDelivery(sender);
 	},
 );
 
 test.each(NETWORK_FAULTS)("%s at sign-in is retried too", async (fault) => {
 	const { sender, answerSignIn } = await start({ timeoutMs: 500 });
 	answerSignIn(fault);
-	expect(await sender.send(PUSH)).toEqual(retryAfter(10));
-	await expect.poll(() => sender.send(PUSH), { timeout: 30_000 }).toEqual(SENT);
+	await expectRetryThenDelivery(sender);
 });

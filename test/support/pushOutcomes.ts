@@ -1,6 +1,7 @@
 import { HOUR_MS } from "@coatcheck/core/time/durations";
 import { expect } from "vitest";
 
+export const SENT = { kind: "sent" };
 export const SENT_AT = Date.parse("2027-03-10T03:00:00Z");
 
 export const PUSH = {
@@ -23,4 +24,15 @@ export function retryAfter(seconds) {
 			`about ${seconds} s`,
 		),
 	};
+}
+
+/** The outcome of a push that the service answers with `reply`. */
+export function sendAnswered({ sender, answer }, reply, attempt?) {
+	answer(PUSH.token, reply);
+	return sender.send(PUSH, attempt);
+}
+
+export async function expectRetryThenDelivery(sender) {
+	expect(await sender.send(PUSH)).toEqual(retryAfter(10));
+	await expect.poll(() => sender.send(PUSH), { timeout: 30_000 }).toEqual(SENT);
 }
