@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { createTypedTimeSchema, formatMinutes, readMinutes } from "./typedTime";
 
@@ -61,4 +62,24 @@ test.each(["24h", "12h"])(
 test("steps go round midnight", () => {
 	expect(formatMinutes(-15, "24h")).toBe("23:45");
 	expect(formatMinutes(1440, "24h")).toBe("00:00");
+});
+
+test("whatever is typed gives a time of day or advice", () => {
+	const typed = fc.oneof(
+		fc.string({
+			unit: fc.constantFrom(..."0123456789012:., hapm"),
+			maxLength: 6,
+		}),
+		fc.string({ unit: "binary" }),
+	);
+	const property = fc.property(
+		typed,
+		fc.constantFrom("24h", "12h"),
+		(text, clock) => {
+			expect(read(text, clock)).toMatch(
+				/^(([01]\d|2[0-3]):[0-5]\d$|Type a time|Add AM or PM)/,
+			);
+		},
+	);
+	fc.assert(property, { seed: 2027, numRuns: 5000 });
 });
