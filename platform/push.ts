@@ -1,9 +1,8 @@
 import type { PushChannel, PushPermission } from "@/services/PushChannel";
-import { REQUEST_TIMEOUT_MS } from "@coatcheck/core/api/lookups";
 import { PUSH_CHANNEL_IDS } from "@coatcheck/core/api/push";
 import * as Notifications from "expo-notifications";
-import withTimeout from "p-timeout";
 import { Linking } from "react-native";
+import { withinTimeLimit } from "./withinTimeLimit";
 
 // Without a handler, a push that arrives while the app is open stays hidden.
 Notifications.setNotificationHandler({
@@ -57,9 +56,9 @@ export const push: PushChannel = {
 	async register() {
 		if ((await push.getPermission()) !== "granted") return null;
 		await createChannels();
-		const token = await withTimeout(Notifications.getDevicePushTokenAsync(), {
-			milliseconds: REQUEST_TIMEOUT_MS,
-		});
+		const token = await withinTimeLimit(
+			Notifications.getDevicePushTokenAsync(),
+		);
 		return String(token.data);
 	},
 	onTokenChange(handler) {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@coatcheck/core/time/durations";
+import { createAirJobs } from "./air/jobs";
 import { prepareAirLookup } from "./air/lookup";
 import { airSettingsSchema } from "./air/settings";
-import { createAirJobs } from "./air/tasks";
 import { createAlertJobs } from "./alerts/jobs";
 import { createWorkerWeather } from "./alerts/workerWeather";
 import { createStoreCheck } from "./billing/createStoreCheck";

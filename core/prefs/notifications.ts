@@ -3,7 +3,7 @@ import { formatTimeOfDay } from "../format/time";
 import type { DisplayPrefs } from "./display";
 
 /** "HH:mm" on the place's own clock. Such times compare as text. */
-export const timeOfDaySchema = z
+const timeOfDaySchema = z
 	.string()
 	.regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Expected a time as HH:mm");
 

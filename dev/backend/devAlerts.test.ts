@@ -12,7 +12,7 @@ import { listen } from "./listen";
 
 const world = setUpScheduler();
 
-test("a browser with the dev store's Plus collects the real scheduler's pushes", async () => {
+async function serveDevAlerts() {
 	const { services } = world;
 	const alerts = await startDevAlerts({
 		...services,
@@ -26,6 +26,10 @@ test("a browser with the dev store's Plus collects the real scheduler's pushes",
 			.use(installRoutes({ ...services, ...alerts }))
 			.use(answerErrors(console.error)),
 	);
+}
+
+test("a browser with the dev store's Plus collects the real scheduler's pushes", async () => {
+	await serveDevAlerts();
 	const { send } = world.connect();
 	const runAt = (time, scenario?) =>
 		send("POST", "/dev/scheduler", { now: `2027-03-02T${time}:00Z`, scenario });
@@ -70,19 +74,7 @@ test.each([
 	const warnings = recordWarnings();
 	const { read } = await world.install(device);
 	const before = await read();
-	const { services } = world;
-	const alerts = await startDevAlerts({
-		...services,
-		fetchSnapshot: services.getSnapshot,
-	});
-	onTestFinished(alerts.close);
-	await world.api.close();
-	world.api = await listen(
-		express().use(
-			alerts.routes,
-			answerErrors(() => {}),
-		),
-	);
+	await serveDevAlerts();
 
 	const round = { now: "2027-03-03T03:00:00Z" };
 	expect(

@@ -1,18 +1,15 @@
 import {
-	clearAir,
 	hourlyFile,
 	noonPlus,
 	ownFile,
 	storeStationFile,
 } from "@/test/support/air";
-import { createTestDatabase } from "@/test/support/database";
+import { setUpAirDatabase } from "@/test/support/airDatabase";
 import { airReportSchema, NO_AIR_READING } from "@coatcheck/core/air/report";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { prepareAirLookup } from "./lookup";
 
-const { db, drop } = await createTestDatabase();
-afterAll(drop);
-beforeEach(() => clearAir(db));
+const db = await setUpAirDatabase();
 
 const lookUpAir = prepareAirLookup(db);
 const store = (text, hours = 0) => storeStationFile(db, text, noonPlus(hours));

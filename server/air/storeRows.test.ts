@@ -1,17 +1,14 @@
 import {
-	clearAir,
 	hourlyFile,
 	listStoredValues,
 	ownFile,
 	storeStationFile,
 } from "@/test/support/air";
-import { createTestDatabase } from "@/test/support/database";
-import { afterAll, beforeEach, expect, test } from "vitest";
+import { setUpAirDatabase } from "@/test/support/airDatabase";
+import { expect, test } from "vitest";
 import { airStations } from "./schema";
 
-const { db, drop } = await createTestDatabase();
-afterAll(drop);
-beforeEach(() => clearAir(db));
+const db = await setUpAirDatabase();
 
 const store = (text) => storeStationFile(db, text);
 const listStations = () => db.select().from(airStations);

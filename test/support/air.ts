@@ -64,7 +64,3 @@ export async function listStoredValues(db: Database): Promise<number[]> {
 	);
 	return rows.map(({ pm25 }) => pm25);
 }
-
-export async function clearAir(db: Database) {
-	await db.$client.query("delete from air_stations");
-}

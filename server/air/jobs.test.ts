@@ -1,26 +1,23 @@
 import { listen } from "@/dev/backend/listen";
 import {
-	clearAir,
 	listStoredValues,
 	NOON,
 	ownFile,
 	storeStationFile,
 } from "@/test/support/air";
-import { createTestDatabase } from "@/test/support/database";
+import { setUpAirDatabase } from "@/test/support/airDatabase";
 import express from "express";
 import { gzipSync } from "node:zlib";
-import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createLogger } from "../logger";
 import { readSettings } from "../settings";
 import { listAddresses } from "./feeds";
 import { importFile } from "./importFile";
+import { createAirJobs } from "./jobs";
 import { airStations } from "./schema";
 import { airSettingsSchema } from "./settings";
-import { createAirJobs } from "./tasks";
 
-const { db, drop } = await createTestDatabase();
-afterAll(drop);
-beforeEach(() => clearAir(db));
+const db = await setUpAirDatabase();
 
 const now = () => NOON;
 
