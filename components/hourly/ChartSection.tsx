@@ -1,7 +1,6 @@
 import { Label } from "@/components/ui/Label";
 import type { ChartView } from "@coatcheck/core/hourly/view";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { Chart } from "./chart/Chart";
 import type { ChosenHour } from "./chosenHour";
 import { HourPicker } from "./HourPicker";
@@ -14,11 +13,9 @@ interface ChartSectionProps {
 
 /** The chosen hour, the chart and what it means. */
 export function ChartSection({ view, chosen }: ChartSectionProps): ReactNode {
-	const { width } = useWindowDimensions();
 	return (
 		<>
-			{/* At a new width it measures its height afresh. */}
-			<Readout key={width} view={view} chosen={chosen} />
+			<Readout view={view} chosen={chosen} />
 			<Chart view={view} form="full">
 				{(frame) => <HourPicker view={view} frame={frame} chosen={chosen} />}
 			</Chart>

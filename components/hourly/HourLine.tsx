@@ -29,7 +29,7 @@ export const HourLine = memo(function HourLine({
 	const column = useColumnStyle();
 	const isChosen = useStore(
 		chosen,
-		(time) => rows[findSlotIndex(rows, time)] === row,
+		({ inList }) => rows[findSlotIndex(rows, inList)] === row,
 	);
 	const brief = useMemo(
 		() => ({ ...row, advice: row.shortAdvice ?? row.advice }),
@@ -50,7 +50,9 @@ export const HourLine = memo(function HourLine({
 				// Browsers allow no "selected" on a button, and phones know no "current".
 				aria-current={isChosen}
 				accessibilityState={{ selected: isChosen }}
-				onPress={() => chosen.setState(row.start, true)}
+				onPress={() =>
+					chosen.setState({ inChart: row.start, inList: row.start })
+				}
 				style={[styles.line, { paddingVertical: 3 * textScale ** 2 }]}
 			>
 				<Label

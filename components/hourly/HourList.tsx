@@ -2,9 +2,11 @@ import { ScrollArea } from "@/components/frame/ScrollArea";
 import type { HourRow } from "@coatcheck/core/hourly/rows";
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import {
+	createContext,
+	memo,
+	use,
 	useCallback,
 	useDeferredValue,
-	type ReactElement,
 	type ReactNode,
 } from "react";
 import type { ChosenHour } from "./chosenHour";
@@ -17,21 +19,35 @@ const NO_ANCHOR = { disabled: true };
 /** No row is recycled as another, so Tab and screen readers meet them in order. */
 const getOwnType = (_row: HourRow, index: number): number => index;
 
-interface HourListProps {
+interface RowsProps {
 	rows: HourRow[] | null;
 	chosen: ChosenHour;
-	header: ReactElement;
-	footer: ReactElement;
 }
+
+interface Ends {
+	header?: ReactNode;
+	footer?: ReactNode;
+}
+
+// As the list's props, these would make it measure every row whenever they change.
+const EndsContext = createContext<Ends>({});
+const Header = (): ReactNode => use(EndsContext).header;
+const Footer = (): ReactNode => use(EndsContext).footer;
 
 /** The page's scrolling body. On opening and on a change of tab, the header is drawn first. */
 export function HourList({
-	rows: wanted,
+	rows,
 	chosen,
-	header,
-	footer,
-}: HourListProps): ReactNode {
-	const rows = useDeferredValue(wanted, null);
+	...ends
+}: RowsProps & Ends): ReactNode {
+	return (
+		<EndsContext value={ends}>
+			<Rows rows={useDeferredValue(rows, null)} chosen={chosen} />
+		</EndsContext>
+	);
+}
+
+const Rows = memo(function Rows({ rows, chosen }: RowsProps): ReactNode {
 	const renderRow = useCallback<ListRenderItem<HourRow>>(
 		({ item }) => rows && <HourLine row={item} rows={rows} chosen={chosen} />,
 		[rows, chosen],
@@ -44,8 +60,8 @@ export function HourList({
 			drawDistance={DRAW_DISTANCE}
 			maintainVisibleContentPosition={NO_ANCHOR}
 			renderScrollComponent={ScrollArea}
-			ListHeaderComponent={header}
-			ListFooterComponent={footer}
+			ListHeaderComponent={Header}
+			ListFooterComponent={Footer}
 		/>
 	);
-}
+});

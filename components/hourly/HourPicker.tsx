@@ -1,12 +1,10 @@
 import { feelTick } from "@/components/ui/haptics";
 import { speakRow } from "@coatcheck/core/hourly/rows";
-import { findSlotIndex } from "@coatcheck/core/hourly/slots";
-import { useCallback, type ReactNode } from "react";
-import { useStore } from "zustand";
+import { useMemo, type ReactNode } from "react";
 import { Cursor } from "./chart/Cursor";
 import type { LayerProps } from "./chart/frame";
-import type { ChosenHour } from "./chosenHour";
-import { Slider } from "./Slider";
+import { followInChart, type ChosenHour } from "./chosenHour";
+import { Slider } from "./live/Slider";
 
 /** Makes the chart under it a slider over its hours. */
 export function HourPicker({
@@ -15,37 +13,36 @@ export function HourPicker({
 	chosen,
 }: LayerProps & { chosen: ChosenHour }): ReactNode {
 	const { rows } = view;
-	const index = useStore(chosen, (time) => findSlotIndex(rows, time));
-	const row = rows[index];
-
-	const choose = useCallback(
-		(wanted: number) => {
-			const start = rows[wanted]?.start;
-			if (
-				start === undefined ||
-				wanted === findSlotIndex(rows, chosen.getState())
-			)
-				return;
+	const controls = useMemo(() => {
+		const index = followInChart(chosen, rows);
+		function show(wanted: number): void {
+			const row = rows[wanted];
+			if (!row || wanted === index.get()) return;
 			feelTick();
-			chosen.setState(start, true);
-		},
-		[rows, chosen],
-	);
-	const handlePoint = useCallback(
-		(x: number) => choose(frame.findIndex(x)),
-		[choose, frame],
-	);
+			chosen.setState({ inChart: row.start });
+		}
+		function settle(): void {
+			chosen.setState(({ inChart }) => ({ inList: inChart }));
+		}
+		return {
+			index,
+			onPoint: (x: number) => show(frame.findIndex(x)),
+			onRelease: settle,
+			onStep(wanted: number) {
+				show(wanted);
+				settle();
+			},
+		};
+	}, [chosen, rows, frame]);
 
 	return (
 		<Slider
+			{...controls}
 			label={`${view.name} by hour`}
-			value={index}
 			last={rows.length - 1}
-			text={row ? speakRow(row) : ""}
-			onPoint={handlePoint}
-			onStep={choose}
+			say={(at) => (rows[at] ? speakRow(rows[at]) : "")}
 		>
-			<Cursor view={view} frame={frame} index={index} />
+			<Cursor view={view} frame={frame} index={controls.index} />
 		</Slider>
 	);
 }

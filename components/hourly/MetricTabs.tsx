@@ -3,8 +3,13 @@ import { useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
 import { METRIC_SPECS } from "@coatcheck/core/hourly/describeHourly";
 import { METRICS, type Metric } from "@coatcheck/core/wording/tiles";
-import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo, type ReactNode } from "react";
+import {
+	StyleSheet,
+	useWindowDimensions,
+	View,
+	type DimensionValue,
+} from "react-native";
 
 /** The narrowest window that fits three names abreast, at the usual text size. */
 const LEAST_GRID_WIDTH = 320;
@@ -22,28 +27,51 @@ export function MetricTabs({ chosen, onChoose }: MetricTabsProps): ReactNode {
 	return (
 		<View role="tablist" style={[styles.tabs, !isGrid && styles.flowing]}>
 			{METRICS.map((metric, index) => (
-				<Touchable
+				<MetricTab
 					key={metric}
-					role="tab"
-					label={METRIC_SPECS[metric].name}
-					aria-selected={metric === chosen}
-					onPress={() => onChoose(metric)}
-					style={
-						isGrid && { width: COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }
+					metric={metric}
+					isChosen={metric === chosen}
+					width={
+						isGrid ? COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] : undefined
 					}
-				>
-					<Label
-						size="lead"
-						tone={metric === chosen ? "ink" : "grey"}
-						isUnderlined={metric === chosen}
-					>
-						{METRIC_SPECS[metric].name}
-					</Label>
-				</Touchable>
+					onChoose={onChoose}
+				/>
 			))}
 		</View>
 	);
 }
+
+interface MetricTabProps extends Pick<MetricTabsProps, "onChoose"> {
+	metric: Metric;
+	isChosen: boolean;
+	width: DimensionValue | undefined;
+}
+
+const MetricTab = memo(function MetricTab({
+	metric,
+	isChosen,
+	width,
+	onChoose,
+}: MetricTabProps): ReactNode {
+	const { name } = METRIC_SPECS[metric];
+	return (
+		<Touchable
+			role="tab"
+			label={name}
+			aria-selected={isChosen}
+			onPress={() => onChoose(metric)}
+			style={{ width }}
+		>
+			<Label
+				size="lead"
+				tone={isChosen ? "ink" : "grey"}
+				isUnderlined={isChosen}
+			>
+				{name}
+			</Label>
+		</Touchable>
+	);
+});
 
 const styles = StyleSheet.create({
 	tabs: { flexDirection: "row", flexWrap: "wrap" },

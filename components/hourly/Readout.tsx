@@ -1,11 +1,10 @@
-import { Label } from "@/components/ui/Label";
 import { useTheme } from "@/components/ui/theme";
-import { findSlotIndex } from "@coatcheck/core/hourly/slots";
 import type { ChartView } from "@coatcheck/core/hourly/view";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useStore } from "zustand";
-import type { ChosenHour } from "./chosenHour";
+import { followInChart, type ChosenHour } from "./chosenHour";
+import { LiveLabel } from "./live/LiveViews";
+import { SteadyBox } from "./live/SteadyBox";
 
 /** The least window that fits the words beside the figure, at the usual text size. */
 const SIDE_BY_SIDE_WIDTH = 360;
@@ -18,39 +17,36 @@ interface ReadoutProps {
 /** The chosen hour, large. Screen readers hear the same from the chart. */
 export function Readout({ view, chosen }: ReadoutProps): ReactNode {
 	const { textScale } = useTheme();
-	const isStacked =
-		useWindowDimensions().width < SIDE_BY_SIDE_WIDTH * textScale;
-	// It never shrinks, so words that wrap can't shake the chart under a finger.
-	const [minHeight, setMinHeight] = useState(0);
-	const index = useStore(chosen, (time) => findSlotIndex(view.rows, time));
-	const row = view.rows[index];
-	if (!row) return null;
-	const isDashed =
-		typeof view.plot.dashed?.[index] === "number" && row.measure !== null;
+	const { width } = useWindowDimensions();
+	const isStacked = width < SIDE_BY_SIDE_WIDTH * textScale;
+	const { rows, plot } = view;
+	const index = followInChart(chosen, rows);
+
+	function sayDetail(at: number): string | undefined {
+		const { detail, measure } = rows[at] ?? {};
+		const isDashed = typeof plot.dashed?.[at] === "number" && measure !== null;
+		return detail && isDashed ? `${detail} (dashed)` : detail;
+	}
 
 	return (
-		<View
-			aria-hidden
-			testID="readout"
-			style={{ minHeight }}
-			onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
-		>
-			<Label tone="grey">{row.when}</Label>
+		// At a new width it measures its height afresh.
+		<SteadyBox key={width} aria-hidden testID="readout">
+			<LiveLabel tone="grey" index={index} say={(at) => rows[at]?.when} />
 			<View style={!isStacked && styles.beside}>
 				<View style={styles.figure}>
-					<Label size="figure">{row.value}</Label>
-					{row.unit && <Label size="title">{row.unit}</Label>}
+					<LiveLabel
+						size="figure"
+						index={index}
+						say={(at) => rows[at]?.value}
+					/>
+					<LiveLabel size="title" index={index} say={(at) => rows[at]?.unit} />
 				</View>
 				<View style={!isStacked && styles.words}>
-					{row.advice && <Label>{row.advice}</Label>}
-					{row.detail && (
-						<Label tone="grey">
-							{isDashed ? `${row.detail} (dashed)` : row.detail}
-						</Label>
-					)}
+					<LiveLabel index={index} say={(at) => rows[at]?.advice} />
+					<LiveLabel tone="grey" index={index} say={sayDetail} />
 				</View>
 			</View>
-		</View>
+		</SteadyBox>
 	);
 }
 

@@ -6,6 +6,9 @@ import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { Chart } from "./chart/Chart";
 import { Cursor } from "./chart/Cursor";
+import type { LiveIndex } from "./live/liveProps";
+
+const NOW: LiveIndex = { get: () => 0, subscribe: () => () => {} };
 
 /** The temperature chart as a way into Hourly. */
 export function TemperatureGlance({
@@ -27,7 +30,7 @@ export function TemperatureGlance({
 				onPress={() => router.push("/hourly/temperature")}
 			>
 				<Chart view={view} form="glance">
-					{(frame) => <Cursor view={view} frame={frame} index={0} />}
+					{(frame) => <Cursor view={view} frame={frame} index={NOW} />}
 				</Chart>
 			</Touchable>
 		</Section>

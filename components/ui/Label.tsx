@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { TEXT_FONT } from "./fonts";
 import type { Tone } from "./palette";
@@ -21,6 +21,7 @@ export type LabelSize = keyof typeof SIZES;
 export const TITLE_LETTER_WIDTH = 12;
 
 export interface LabelProps extends TextProps {
+	ref?: Ref<Text>;
 	size?: LabelSize;
 	tone?: Tone;
 	isUnderlined?: boolean;

@@ -1,4 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from "expo-haptics";
+import { Platform } from "react-native";
 
 // A device without a motor rejects, and that is no news to anyone.
 const ignore = (): void => {};
@@ -8,5 +9,6 @@ export function feelPress(): void {
 }
 
 export function feelTick(): void {
-	selectionAsync().catch(ignore);
+	// In a browser a tick lasts 50 ms, so those of a drag would merge into a buzz.
+	if (Platform.OS !== "web") selectionAsync().catch(ignore);
 }

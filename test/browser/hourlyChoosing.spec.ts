@@ -96,7 +96,7 @@ function listRedrawn() {
 	return [...redrawn];
 }
 
-test("a drag ticks once an hour, recomputes no path and redraws only the rows that change", async ({
+test("a drag recomputes no path, and redraws two rows as it ends", async ({
 	app,
 	page,
 }) => {
@@ -110,10 +110,6 @@ test("a drag ticks once an hour, recomputes no path and redraws only the rows th
 			.filter(({ functionName }) => functionName === "bezierCurveTo")
 			.reduce((sum, { ranges }) => sum + ranges[0].count, 0);
 	}
-	await page.addInitScript(() => {
-		window.ticks = 0;
-		navigator.vibrate = () => ++window.ticks;
-	});
 
 	const hourly = await Hourly.open(app, "temperature", LIVELY);
 	await hourly.drawAllRows(48);
@@ -131,10 +127,11 @@ test("a drag ticks once an hour, recomputes no path and redraws only the rows th
 	for (let index = 1; index < 48; index++) {
 		await page.mouse.move(first.x + index * (second.x - first.x), first.y);
 		await expect(hourly.slider).toHaveAttribute("aria-valuenow", `${index}`);
-		expect(await page.evaluate(listRedrawn)).toEqual(
-			labels.slice(index - 1, index + 1),
-		);
+		await expect(hourly.readout).toContainText(labels[index].split(",")[0]);
 	}
+	expect(await page.evaluate(listRedrawn)).toEqual([]);
+	await page.mouse.up();
+	await expect(hourly.rows.last()).toHaveAttribute("aria-current", "true");
+	expect(await page.evaluate(listRedrawn)).toEqual([labels[0], labels[47]]);
 	expect(await countCurveSegments()).toBe(0);
-	expect(await page.evaluate(() => window.ticks)).toBe(47);
 });

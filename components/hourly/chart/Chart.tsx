@@ -1,5 +1,5 @@
 import type { ChartView } from "@coatcheck/core/hourly/view";
-import { memo, useMemo, useState, type ReactNode } from "react";
+import { memo, useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import Svg from "react-native-svg";
 import { Backdrop } from "./Backdrop";
@@ -27,13 +27,22 @@ export function Chart({ view, form, children }: ChartProps): ReactNode {
 		[view, width, height, fontSize],
 	);
 
+	// onLayout alone would leave the first frame without a chart.
+	const measure = useCallback((box: View | null) => {
+		if (box) setWidth(box.offsetWidth);
+	}, []);
+
 	function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
 		// A browser gives a covered screen no width; keep its drawing for the return.
 		if (layout.width > 0) setWidth(layout.width);
 	}
 
 	return (
-		<View style={[styles.chart, { height }]} onLayout={handleLayout}>
+		<View
+			ref={measure}
+			style={[styles.chart, { height }]}
+			onLayout={handleLayout}
+		>
 			{width > 0 && (
 				<>
 					<Drawing view={view} frame={frame} />

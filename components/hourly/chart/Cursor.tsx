@@ -1,8 +1,10 @@
 import { useTheme } from "@/components/ui/theme";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
+import type { LiveIndex } from "../live/liveProps";
+import { LiveBox } from "../live/LiveViews";
 import type { LayerProps } from "./frame";
-import { placeBar } from "./paths";
+import { placeBar, type Box } from "./paths";
 
 const DOT_RADIUS = 5.5;
 
@@ -11,35 +13,39 @@ export function Cursor({
 	view,
 	frame,
 	index,
-}: LayerProps & { index: number }): ReactNode {
+}: LayerProps & { index: LiveIndex }): ReactNode {
 	const { colors, scale } = useTheme();
-	const measure = view.rows[index]?.measure ?? null;
-	const x = frame.x(index);
+	const isBar = view.plot.shape === "bars";
+	const radius = DOT_RADIUS * scale;
 	const ink = [styles.mark, { backgroundColor: colors.ink }];
 
-	function placeMark(y: number): ViewStyle {
-		if (view.plot.shape === "bars")
-			return placeBar(frame, index, y, frame.bottom);
-		const radius = DOT_RADIUS * scale;
+	function placeRule(at: number): Box {
+		const top = frame.top / 2;
+		const height = frame.bottom - top;
+		return { left: frame.x(at) - 0.5, top, width: 1, height };
+	}
+
+	function placeMark(at: number): Box | null {
+		const measure = view.rows[at]?.measure ?? null;
+		if (measure === null) return null;
+		const y = frame.y(measure);
+		if (isBar) return placeBar(frame, at, y, frame.bottom);
 		return {
-			left: x - radius,
+			left: frame.x(at) - radius,
 			top: y - radius,
 			width: 2 * radius,
 			height: 2 * radius,
-			borderRadius: radius,
 		};
 	}
 
-	const top = frame.top / 2;
 	return (
 		<>
-			<View
-				style={[
-					ink,
-					{ left: x - 0.5, width: 1, top, height: frame.bottom - top },
-				]}
+			<LiveBox index={index} place={placeRule} style={ink} />
+			<LiveBox
+				index={index}
+				place={placeMark}
+				style={[ink, !isBar && { borderRadius: radius }]}
 			/>
-			{measure !== null && <View style={[ink, placeMark(frame.y(measure))]} />}
 		</>
 	);
 }

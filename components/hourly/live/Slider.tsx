@@ -1,11 +1,11 @@
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useSyncExternalStore, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
 	Gesture,
 	GestureDetector,
 	GestureHandlerRootView,
 } from "react-native-gesture-handler";
-import { DRAG_SLOP, type SliderProps } from "./sliderProps";
+import { DRAG_SLOP, type SliderProps } from "./liveProps";
 
 const STEPS: Record<string, number> = { increment: 1, decrement: -1 };
 const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
@@ -13,12 +13,14 @@ const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 /** An unseen slider over its parent. It leaves upright swipes to the page. */
 export function Slider({
 	label,
-	value,
-	text,
+	index,
+	say,
 	onPoint,
+	onRelease,
 	onStep,
 	children,
 }: SliderProps): ReactNode {
+	const value = useSyncExternalStore(index.subscribe, index.get);
 	const gesture = useMemo(() => {
 		const point = ({ x }: { x: number }): void => onPoint(x);
 		return Gesture.Race(
@@ -27,13 +29,15 @@ export function Slider({
 				.failOffsetY([-2 * DRAG_SLOP, 2 * DRAG_SLOP])
 				.onStart(point)
 				.onUpdate(point)
+				.onEnd(onRelease)
 				.runOnJS(true),
 			Gesture.Tap()
 				.maxDistance(2 * DRAG_SLOP)
 				.onStart(point)
+				.onEnd(onRelease)
 				.runOnJS(true),
 		);
-	}, [onPoint]);
+	}, [onPoint, onRelease]);
 
 	return (
 		<GestureHandlerRootView style={StyleSheet.absoluteFill}>
@@ -43,7 +47,7 @@ export function Slider({
 					accessibilityRole="adjustable"
 					accessibilityLabel={label}
 					// With a range as well, screen readers would say a percentage.
-					accessibilityValue={{ text }}
+					accessibilityValue={{ text: say(value) }}
 					accessibilityActions={ACTIONS}
 					onAccessibilityAction={({ nativeEvent }) =>
 						onStep(value + (STEPS[nativeEvent.actionName] ?? 0))
