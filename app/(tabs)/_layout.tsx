@@ -1,12 +1,9 @@
-import { TabBar, TABS } from "@/components/frame/TabBar";
-import { TabScene } from "@/components/frame/TabScene";
+import { TABS } from "@/components/frame/TabBar";
+import { TabFrame } from "@/components/frame/TabFrame";
 import { useBackKey } from "@/components/keyboard/useKeys";
-import { useTheme } from "@/components/ui/theme";
-import { useAheadOfAddress } from "@/hooks/useAheadOfAddress";
 import { router } from "expo-router";
-import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
+import { useTabsWithTriggers } from "expo-router/ui";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 const TRIGGERS = TABS.map(({ route, href }) => ({
 	type: "internal" as const,
@@ -15,29 +12,21 @@ const TRIGGERS = TABS.map(({ route, href }) => ({
 }));
 
 export default function TabsLayout(): ReactNode {
-	const { isWide } = useTheme();
-	const { NavigationContent, state, navigation } = useTabsWithTriggers({
-		triggers: TRIGGERS,
-	});
-	const [shown, show] = useAheadOfAddress(
-		state.routes[state.index]?.name ?? "index",
-		(route) => navigation.jumpTo(route),
-	);
+	const { NavigationContent, state, descriptors, navigation } =
+		useTabsWithTriggers({
+			triggers: TRIGGERS,
+		});
 	useBackKey(goHome);
 	return (
 		<NavigationContent>
-			<View style={[styles.fill, isWide && styles.beside]}>
-				<TabSlot
-					style={styles.fill}
-					detachInactiveScreens={false}
-					renderFn={(tab, { loaded }) => (
-						<TabScene isShown={tab.route.name === shown} wasShown={loaded}>
-							{tab.render()}
-						</TabScene>
-					)}
-				/>
-				<TabBar shown={shown} onChoose={show} />
-			</View>
+			<TabFrame
+				addressed={state.routes[state.index]?.name ?? "index"}
+				onNavigate={(route) => navigation.jumpTo(route)}
+				scenes={state.routes.map(({ key, name }) => ({
+					route: name,
+					content: descriptors[key]?.render(),
+				}))}
+			/>
 		</NavigationContent>
 	);
 }
@@ -45,8 +34,3 @@ export default function TabsLayout(): ReactNode {
 function goHome(): void {
 	router.navigate("/");
 }
-
-const styles = StyleSheet.create({
-	fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-	beside: { flexDirection: "row-reverse" },
-});

@@ -2,11 +2,12 @@ import { useTheme } from "@/components/ui/theme";
 import { useIsWarm } from "@/stores/warmUp";
 import {
 	useDeferredValue,
+	useState,
 	type PropsWithChildren,
 	type ReactNode,
 } from "react";
-import { StyleSheet, View } from "react-native";
 import type { Edges } from "react-native-safe-area-context";
+import { Hideable } from "./Hideable";
 import { PageEdges } from "./Page";
 
 // The tab bar already keeps the page clear of the fourth edge.
@@ -15,26 +16,18 @@ const BESIDE_RAIL: Edges = ["top", "bottom", "right"];
 
 interface TabSceneProps extends PropsWithChildren {
 	isShown: boolean;
-	wasShown: boolean;
 }
 
 /** One tab. It is drawn unseen soon after launch, so its first visit is quick. */
-export function TabScene({
-	isShown,
-	wasShown,
-	children,
-}: TabSceneProps): ReactNode {
+export function TabScene({ isShown, children }: TabSceneProps): ReactNode {
 	const { isWide } = useTheme();
 	const isWarm = useDeferredValue(useIsWarm(), false);
-	if (!isShown && !wasShown && !isWarm) return null;
+	const [wasShown, setWasShown] = useState(isShown);
+	if (isShown && !wasShown) setWasShown(true);
+	if (!wasShown && !isWarm) return null;
 	return (
-		<View style={isShown ? styles.shown : styles.hidden}>
+		<Hideable isShown={isShown}>
 			<PageEdges value={isWide ? BESIDE_RAIL : ABOVE_BAR}>{children}</PageEdges>
-		</View>
+		</Hideable>
 	);
 }
-
-const styles = StyleSheet.create({
-	shown: { flex: 1 },
-	hidden: { display: "none" },
-});

@@ -20,7 +20,7 @@ export const ARROWS: Record<string, Arrow> = {
 export function moveFocus(arrow: Arrow): void {
 	const focused = document.activeElement;
 	const area = findShown(document, SCROLL_AREA).at(-1);
-	if (!(focused instanceof HTMLElement) || focused.offsetParent === null) {
+	if (!(focused instanceof HTMLElement) || !isShown(focused)) {
 		(area ? enter(area, arrow) : findShown(document, CONTROLS)[0])?.focus();
 		return;
 	}
@@ -79,7 +79,12 @@ function isInView(
 }
 
 function findShown(root: ParentNode, selector: string): HTMLElement[] {
-	return [...root.querySelectorAll<HTMLElement>(selector)].filter(
-		(element) => element.offsetParent !== null,
+	return [...root.querySelectorAll<HTMLElement>(selector)].filter(isShown);
+}
+
+function isShown(element: HTMLElement): boolean {
+	return (
+		element.offsetParent !== null &&
+		getComputedStyle(element).visibility === "visible"
 	);
 }

@@ -23,7 +23,11 @@ function listUnreachable(page) {
 			}
 		}
 		return [...document.querySelectorAll('input, [role][tabindex="0"]')]
-			.filter((control) => control.offsetParent && !reached.has(control))
+			.filter(
+				(control) =>
+					control.checkVisibility({ visibilityProperty: true }) &&
+					!reached.has(control),
+			)
 			.map((control) => control.ariaLabel ?? control.textContent);
 	});
 }
