@@ -2,8 +2,6 @@ import { listPlaces, usePlaces } from "@/stores/places";
 import { airReportSchema } from "@coatcheck/core/air/report";
 import { soundRows } from "@coatcheck/core/api/lenient";
 import { isUsable, snapshotSchema } from "@coatcheck/core/weather/snapshot";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { hashKey } from "@tanstack/react-query";
 import {
 	persistQueryClientSave,
@@ -11,6 +9,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 import { z } from "zod/v3";
 import { queryClient } from "./client";
+import { createPersister } from "./persister";
 import { getAirKey, getWeatherKey } from "./weather";
 
 const savedCacheSchema = z.object({
@@ -26,11 +25,7 @@ const savedCacheSchema = z.object({
 
 /** Reads the saved weather entry by entry, then keeps it saved. */
 export async function restoreCache(now: number): Promise<void> {
-	const persister = createAsyncStoragePersister({
-		storage: AsyncStorage,
-		key: "coatcheck.cache",
-		throttleTime: 0,
-	});
+	const persister = createPersister();
 	const saved = await Promise.resolve(persister.restoreClient()).catch(
 		() => null,
 	);
