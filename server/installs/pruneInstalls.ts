@@ -5,16 +5,13 @@ import { installs } from "./schema";
 
 const KEPT_IDLE_MS = 90 * DAY_MS;
 
-/** Nothing is lost: an app that comes back is told to register again. */
+/**
+ * A token spares none: with no preview or purchase it gets no push, so we would
+ * never learn that the app is gone. An app that comes back registers again.
+ */
 export async function pruneInstalls(db: Database, now: number): Promise<void> {
-	const { pushToken, recheckAt, writtenAt } = installs;
+	const { recheckAt, writtenAt } = installs;
 	await db
 		.delete(installs)
-		.where(
-			and(
-				isNull(pushToken),
-				isNull(recheckAt),
-				lt(writtenAt, now - KEPT_IDLE_MS),
-			),
-		);
+		.where(and(isNull(recheckAt), lt(writtenAt, now - KEPT_IDLE_MS)));
 }
