@@ -61,7 +61,7 @@ function findDiscomfort(
 	return DISCOMFORT_TESTS.find(([, applies]) => applies(hour));
 }
 
-export function judgeComfort(hour: Hour): Comfort {
+function judgeComfort(hour: Hour): Comfort {
 	const [discomfort] = findDiscomfort(hour) ?? [];
 	return discomfort ? DISCOMFORT_RATINGS[discomfort] : "good";
 }

@@ -22,7 +22,7 @@ export function findAiringObstacle(hour: Hour): AiringObstacle | null {
 	return reaches(hour.humidity, DAMP_HUMIDITY_PERCENT) ? "humid" : null;
 }
 
-export function judgeVentilation(hour: Hour): VentilationState {
+function judgeVentilation(hour: Hour): VentilationState {
 	const obstacle = findAiringObstacle(hour);
 	if (obstacle === null) return "open";
 	return obstacle === "poorAir" || obstacle === "wet" ? "keepClosed" : "brief";

@@ -43,7 +43,7 @@ test("a reply damaged anywhere is refused, or leaves no hole in what Home says",
 			describeTiles(briefing),
 			describeDays(briefing, null, 2),
 		];
-		expect(JSON.stringify(shown)).not.toMatch(/NaN|undefined/);
+		expect(JSON.stringify(shown)).not.toMatch(/NaN|undefined|Infinity/);
 	});
 	fc.assert(property, { seed: 2027, numRuns: 500 });
 });

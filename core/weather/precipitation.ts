@@ -2,7 +2,7 @@ import { getCondition } from "./conditions";
 import { roundTo, whole } from "./measures";
 import type { Conditions, Current, PrecipType } from "./snapshot";
 
-export const WET_HOUR_MM = 0.1;
+const WET_HOUR_MM = 0.1;
 
 export function isWet(
 	hour: Pick<Conditions, "precipMm" | "conditionCode">,

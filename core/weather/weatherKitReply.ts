@@ -5,7 +5,7 @@ import { webLinkSchema } from "./snapshot";
 
 const celsius = z.number().min(-120).max(90);
 const fraction = orNull(z.number().min(0).max(1));
-const amount = orNull(z.number().finite().min(0));
+const amount = orNull(z.number().min(0).max(1000));
 const text = orNull(z.string());
 // Swift spells the same codes with a lower-case first letter.
 const conditionCode = orNull(

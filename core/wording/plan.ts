@@ -5,6 +5,8 @@ export function describePreviewLeft(
 	firstLaunchAt: number,
 	now: number,
 ): string {
-	const days = Math.ceil((getPreviewEnd({ firstLaunchAt }) - now) / DAY_MS);
+	// The clock may have been set back since.
+	const from = Math.max(now, firstLaunchAt);
+	const days = Math.ceil((getPreviewEnd({ firstLaunchAt }) - from) / DAY_MS);
 	return `${days} ${days === 1 ? "day" : "days"} left`;
 }

@@ -13,6 +13,18 @@ export function toCacheKey(query: WeatherQuery): string {
 	return `${query.lat} ${query.lon} ${query.timeZone} ${query.country}`;
 }
 
+/** A step back counts as time passed, so a reset clock keeps no old weather. */
+function countEitherWay(now: () => number): () => number {
+	let last = now();
+	let total = last;
+	return () => {
+		const time = now();
+		total += Math.abs(time - last);
+		last = time;
+		return total;
+	};
+}
+
 /** Callers for one place share one call and its answer. */
 export function cacheWeather(
 	getSnapshot: GetSnapshot,
@@ -24,7 +36,7 @@ export function cacheWeather(
 		ttl: KEEP_MS,
 		ttlAutopurge: true,
 		ttlResolution: 0,
-		perf: { now },
+		perf: { now: countEitherWay(now) },
 		// Callers still get their answer if a rush evicts it while it is on its way.
 		ignoreFetchAbort: true,
 		async fetchMethod(_key, _stale, { context, options }) {

@@ -57,6 +57,14 @@ test("100 simultaneous callers for one place cost one call", async () => {
 	]);
 });
 
+test("a clock that goes back a day keeps no snapshot", async () => {
+	const { getSnapshot, findCached } = makeProvider();
+	await getSnapshot(place());
+	expect(findCached(place())).toBeDefined();
+	time -= DAY_MS;
+	expect(findCached(place())).toBeUndefined();
+});
+
 test("a cached snapshot keeps its age, and is replaced after ten minutes", async () => {
 	const { getSnapshot, findCached } = makeProvider();
 	await getSnapshot(place());

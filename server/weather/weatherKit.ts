@@ -12,7 +12,7 @@ import {
 import { importPKCS8, SignJWT, type CryptoKey } from "jose";
 
 /** Leaves time for our refusal to reach the app before it gives up. */
-export const WEATHERKIT_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2 * SECOND_MS;
+const WEATHERKIT_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2 * SECOND_MS;
 
 const DATA_SETS = "currentWeather,forecastHourly,forecastDaily";
 
