@@ -1,11 +1,20 @@
+import { BUNDLING } from "@coatcheck/server/bundling";
+import { build } from "esbuild";
 import { fork } from "node:child_process";
 import { once } from "node:events";
 
-/** A worker in a process of its own. See `alertWorkerProcess` for what `start` takes. */
+/** Where it finds the server's dependencies. */
+const BUILT_WORKER = "server/node_modules/.cache/alertWorker.mjs";
+let building;
+
+/** A worker built as for release, in its own process. See `alertWorkerProcess` for what `start` takes. */
 export async function forkAlertWorker() {
-	const child = fork("test/support/alertWorkerProcess.ts", {
-		execArgv: ["--import", "tsx"],
-	});
+	await (building ??= build({
+		...BUNDLING,
+		entryPoints: ["test/support/alertWorkerProcess.ts"],
+		outfile: BUILT_WORKER,
+	}));
+	const child = fork(BUILT_WORKER, { execArgv: [] });
 	const exited = once(child, "exit");
 	await once(child, "message");
 
