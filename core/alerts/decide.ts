@@ -8,7 +8,6 @@ import { describeChangeAlert } from "./changeWording";
 import type { HazardRun } from "./hazards";
 import type { PushText, PushType, SummaryType } from "./pushTypes";
 import { findSignificantChanges } from "./significantChanges";
-import { describeSummary } from "./summaryWording";
 import {
 	tickOff,
 	type Subscriber,
@@ -69,11 +68,7 @@ function decideSummary(due: Case, type: SummaryType): Decision {
 	const isRoutine = prefs.skipRoutine && summary.digest === digests[type];
 	if (isRoutine || isQuietTime(prefs, bulletin.timeOfDay)) return { place };
 
-	const text = describeSummary(
-		bulletin.getBriefing(prefs),
-		summary,
-		place.name,
-	);
+	const text = bulletin.wordSummary(type, prefs, place.name);
 	return {
 		alert: toAlert(due, type, text, summary.digest),
 		place: rebase(
