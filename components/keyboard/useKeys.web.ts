@@ -1,6 +1,5 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect } from "react";
-import "./focusRing.css";
 import { ARROWS, moveFocus } from "./moveFocus";
 
 const BACK_KEYS = ["Escape", "Backspace", "GoBack", "BrowserBack"];

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { Action } from "./Button";
 import { Label, type LabelSize } from "./Label";
 import { Touchable } from "./Touchable";
@@ -23,6 +24,7 @@ export function Choice({
 			label={note ? `${label}, ${note}` : label}
 			aria-checked={isChosen}
 			{...action}
+			style={styles.choice}
 		>
 			<Label size={size} isUnderlined={isChosen}>
 				{label}
@@ -31,3 +33,7 @@ export function Choice({
 		</Touchable>
 	);
 }
+
+const styles = StyleSheet.create({
+	choice: { gap: 4 },
+});

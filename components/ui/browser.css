@@ -1,3 +1,13 @@
+#root {
+	/* No last word alone on its line, and underlines clear of the letters. */
+	text-wrap-style: pretty;
+	text-underline-offset: 0.22em;
+}
+
+::selection {
+	background: #80808080;
+}
+
 /* Two rings, so that one of them shows on black and on white. */
 #root :focus-visible:not(input) {
 	outline: 2px solid #fff;
