@@ -25,6 +25,7 @@ export function Article({ title, passages }: ArticleProps): ReactNode {
 					<Label tone="grey">{text}</Label>
 					{link && (
 						<TextLink
+							isFlush
 							label={link.label}
 							onPress={() => Linking.openURL(link.url)}
 						/>

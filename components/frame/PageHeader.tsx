@@ -34,10 +34,17 @@ export function PageHeader({
 	onExit = goBack,
 	action,
 }: PageHeaderProps): ReactNode {
+	if (title === undefined && !exit && !action) return null;
 	const words = title !== undefined && (
 		<>
 			<View style={styles.line}>
-				<Label role="heading" size="title" numberOfLines={2} isCentered>
+				<Label
+					role="heading"
+					size="title"
+					numberOfLines={2}
+					isCentered
+					style={styles.words}
+				>
 					{title}
 				</Label>
 				{titleAction && <Icon name="keyboard-arrow-down" size={22} />}
@@ -45,7 +52,13 @@ export function PageHeader({
 			{caption !== undefined && (
 				<View style={styles.line}>
 					{captionIcon && <Icon name={captionIcon} size={13} tone="grey" />}
-					<Label size="caption" tone="grey" isCentered>
+					<Label
+						size="caption"
+						tone="grey"
+						numberOfLines={2}
+						isCentered
+						style={styles.words}
+					>
 						{caption}
 					</Label>
 				</View>
@@ -88,6 +101,8 @@ const styles = StyleSheet.create({
 	side: { width: TOUCH_TARGET },
 	middle: { flex: 1, alignItems: "center" },
 	fit: { maxWidth: "100%" },
+	// Or a browser keeps one long word whole, over the buttons.
+	words: { minWidth: 0 },
 	line: {
 		flexDirection: "row",
 		alignItems: "center",

@@ -1,4 +1,5 @@
 import { Label } from "@/components/ui/Label";
+import { useIsCramped } from "@/components/ui/useIsCramped";
 import { WeatherIcon } from "@/components/weather/WeatherIcon";
 import type { Briefing } from "@coatcheck/core/wording/briefing";
 import { describeConditions } from "@coatcheck/core/wording/tiles";
@@ -7,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 
 export function Headline({ briefing }: { briefing: Briefing }): ReactNode {
 	const { now } = briefing.outlook;
+	const size = useIsCramped() ? "figure" : "hero";
 	return (
 		<View>
 			<View style={styles.row}>
@@ -15,7 +17,7 @@ export function Headline({ briefing }: { briefing: Briefing }): ReactNode {
 					isNight={now.isDaylight === false}
 					size={62}
 				/>
-				<Label size="hero">{briefing.format.temp(now.temp)}</Label>
+				<Label size={size}>{briefing.format.temp(now.temp)}</Label>
 			</View>
 			<Label size="lead" isCentered>
 				{describeConditions(briefing)}

@@ -1,5 +1,6 @@
 import { Icon } from "@/components/ui/Icon";
 import { Label } from "@/components/ui/Label";
+import { useTheme } from "@/components/ui/theme";
 import type { NotificationForm } from "@coatcheck/core/prefs/notificationForm";
 import type { ReactNode } from "react";
 import { useFormState } from "react-hook-form";
@@ -14,6 +15,7 @@ export function FieldError({
 }: {
 	name: keyof NotificationForm;
 }): ReactNode {
+	const { textScale } = useTheme();
 	const message = useFormState<NotificationForm>().errors[name]?.message;
 	if (!message) return null;
 	return (
@@ -23,7 +25,9 @@ export function FieldError({
 			id={getErrorId(name)}
 			style={styles.error}
 		>
-			<Icon name="error" size={20} />
+			<View style={[styles.firstLine, { height: 20 * textScale }]}>
+				<Icon name="error" size={20} />
+			</View>
 			<Label>{message}</Label>
 		</View>
 	);
@@ -31,4 +35,5 @@ export function FieldError({
 
 const styles = StyleSheet.create({
 	error: { flexDirection: "row", gap: 8, paddingTop: 8 },
+	firstLine: { justifyContent: "center" },
 });

@@ -75,7 +75,7 @@ export function TimeInput({
 	}
 
 	return (
-		<View aria-disabled={disabled} style={disabled && styles.dimmed}>
+		<View>
 			<Label tone="grey">{label}</Label>
 			<TextInput
 				role={mode === "stepping" ? "spinbutton" : undefined}
@@ -94,6 +94,7 @@ export function TimeInput({
 				onBlur={handleBlur}
 				style={[
 					styles.field,
+					disabled && styles.dimmed,
 					{
 						color: colors.ink,
 						fontSize: 25 * scale * BROWSER_FONT_SCALE,
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
 	field: {
 		fontFamily: TEXT_FONT,
 		minHeight: TOUCH_TARGET,
+		paddingVertical: 7,
 		marginVertical: -7,
 		outlineWidth: 0,
 		outlineStyle: "solid",

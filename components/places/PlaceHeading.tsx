@@ -1,7 +1,7 @@
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Label } from "@/components/ui/Label";
 import type { Tone } from "@/components/ui/palette";
-import { TOUCH_TARGET } from "@/components/ui/theme";
+import { TOUCH_TARGET, useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -23,6 +23,7 @@ export function PlaceHeading({
 	onPress,
 	children,
 }: PlaceHeadingProps): ReactNode {
+	const top = (NAME_LINE_HEIGHT * useTheme().textScale - TOUCH_TARGET) / 2;
 	return (
 		<View style={styles.heading}>
 			<Touchable
@@ -38,7 +39,7 @@ export function PlaceHeading({
 					{caption}
 				</Label>
 			</Touchable>
-			<View style={styles.corner}>
+			<View style={[styles.corner, { top }]}>
 				{mark && (
 					<View style={styles.mark}>
 						<Icon name={mark} size={22} tone={tone} />
@@ -53,6 +54,7 @@ export function PlaceHeading({
 // The buttons overhang, so that their icons line up with the name and the margin
 // and the caption has the whole width.
 const OVERHANG = 10;
+const NAME_LINE_HEIGHT = 30;
 const CORNER_WIDTH = 2 * TOUCH_TARGET - OVERHANG;
 
 const styles = StyleSheet.create({
@@ -63,7 +65,6 @@ const styles = StyleSheet.create({
 	caption: { marginRight: -CORNER_WIDTH },
 	corner: {
 		position: "absolute",
-		top: -7,
 		right: -OVERHANG,
 		flexDirection: "row",
 		pointerEvents: "box-none",

@@ -1,5 +1,7 @@
+import { Heading } from "@/components/ui/Heading";
 import { Icon } from "@/components/ui/Icon";
 import { Label } from "@/components/ui/Label";
+import { useTheme } from "@/components/ui/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -12,14 +14,15 @@ const BENEFITS = [
 ];
 
 export function Benefits(): ReactNode {
+	const { textScale } = useTheme();
 	return (
 		<View style={styles.list}>
-			<Label role="heading" size="heading">
-				Coatcheck Plus
-			</Label>
+			<Heading>Coatcheck Plus</Heading>
 			{BENEFITS.map((benefit) => (
 				<View key={benefit} style={styles.benefit}>
-					<Icon name="check" size={22} />
+					<View style={[styles.firstLine, { height: 22 * textScale }]}>
+						<Icon name="check" size={22} />
+					</View>
 					<Label size="lead">{benefit}</Label>
 				</View>
 			))}
@@ -30,4 +33,5 @@ export function Benefits(): ReactNode {
 const styles = StyleSheet.create({
 	list: { gap: 14, marginBottom: 20 },
 	benefit: { flexDirection: "row", gap: 12 },
+	firstLine: { justifyContent: "center" },
 });

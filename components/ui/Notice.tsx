@@ -18,7 +18,7 @@ export function Notice({ text, action }: NoticeProps): ReactNode {
 			<Label style={[styles.text, { flexBasis: 150 * textScale }]}>
 				{text}
 			</Label>
-			{action && <TextLink role="button" {...action} />}
+			{action && <TextLink role="button" isFlush {...action} />}
 		</View>
 	);
 }
@@ -29,8 +29,9 @@ const styles = StyleSheet.create({
 		flexWrap: "wrap",
 		alignItems: "center",
 		columnGap: 12,
+		rowGap: 6,
 		borderWidth: 1,
-		paddingHorizontal: 12,
+		padding: 12,
 	},
-	text: { flexGrow: 1, paddingVertical: 10 },
+	text: { flexGrow: 1 },
 });

@@ -5,6 +5,9 @@ import { Label, type LabelSize } from "./Label";
 import { useTheme } from "./theme";
 import { Touchable } from "./Touchable";
 
+/** The mark grows with the text, but leaves the words their room. */
+const MAX_MARK_SCALE = 1.5;
+
 interface ToggleProps {
 	label: string;
 	/** For when the visible label repeats down a list. */
@@ -23,7 +26,8 @@ export function Toggle({
 	size = "verdict",
 	disabled,
 }: ToggleProps): ReactNode {
-	const { colors, scale } = useTheme();
+	const { colors, textScale } = useTheme();
+	const scale = Math.min(textScale, MAX_MARK_SCALE);
 	return (
 		<Touchable
 			role="switch"
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "flex-start",
 		gap: 14,
+		paddingVertical: 6,
 	},
 	mark: { flexShrink: 0 },
 });

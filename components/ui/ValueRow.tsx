@@ -13,13 +13,15 @@ export function ValueRow({
 	value,
 	...action
 }: ValueRowProps): ReactNode {
+	// A disabled row is dimmed as a whole, and dimmed grey can't be read.
+	const tone = action.disabled ? "ink" : "grey";
 	return (
 		<Touchable
 			role="button"
 			label={value ? `${label}: ${value}` : label}
 			{...action}
 		>
-			{value ? <Label tone="grey">{label}</Label> : null}
+			{value ? <Label tone={tone}>{label}</Label> : null}
 			<Label size="verdict">{value ?? label}</Label>
 		</Touchable>
 	);
