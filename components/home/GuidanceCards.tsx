@@ -22,10 +22,15 @@ export function GuidanceCards({ briefing }: { briefing: Briefing }): ReactNode {
 					{caption}
 				</Label>
 				<Label size="verdict">{verdict}</Label>
-				<Label>{reason}</Label>
+				<Label>{keepRangesWhole(reason)}</Label>
 			</View>
 		</View>
 	));
+}
+
+/** A word joiner after the dash keeps "15:00–18:00" on one line. */
+function keepRangesWhole(text: string): string {
+	return text.replaceAll("–", "–\u2060");
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ export function HomeNotices({ place, warnings }: HomeNoticesProps): ReactNode {
 			))}
 			{hasNoFix && place.isCurrentLocation && (
 				<Notice
-					text="Your last known place"
+					text="We can't find you now"
 					action={{
 						label: "Choose another",
 						onPress: () => router.push("/search"),

@@ -1,6 +1,8 @@
+import { useIsCramped } from "@/components/ui/useIsCramped";
 import { WeatherPage } from "@/components/weather/WeatherPage";
 import { useSelectablePlaces } from "@/hooks/useShownPlace";
 import { useNow } from "@/stores/clock";
+import { useLocationStatus } from "@/stores/location";
 import { useSettings } from "@/stores/settings";
 import { formatWallClock } from "@coatcheck/core/format/time";
 import { UNNAMED_PLACE } from "@coatcheck/core/places/place";
@@ -14,16 +16,20 @@ export function HomePage(props: ComponentProps<typeof WeatherPage>): ReactNode {
 	const clock = useSettings((settings) => settings.clock);
 	const time = formatWallClock(readWallClock(useNow(), timeZone), clock);
 	const canSwitch = useSelectablePlaces().length > 1;
+	const badge = useLocationStatus(({ state }) =>
+		state === "noFix" ? "Last known place" : "Current location",
+	);
+	const isCramped = useIsCramped();
 	return (
 		<WeatherPage
 			{...props}
 			title={name}
 			caption={
 				isCurrentLocation && name !== UNNAMED_PLACE
-					? `Current location · ${time}`
+					? `${badge} · ${time}`
 					: time
 			}
-			captionIcon={isCurrentLocation ? "near-me" : undefined}
+			captionIcon={isCurrentLocation && !isCramped ? "near-me" : undefined}
 			titleAction={
 				canSwitch
 					? {

@@ -8,10 +8,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 export function OutfitStages({ briefing }: { briefing: Briefing }): ReactNode {
+	const stages = describeOutfitStages(briefing);
+	// One stage would only repeat the Outfit card.
+	if (stages.length < 2) return null;
 	return (
 		<Section title="Through the day">
 			<Grid>
-				{describeOutfitStages(briefing).map(({ when, outfit, label }) => (
+				{stages.map(({ when, outfit, label }) => (
 					<View key={when} accessible>
 						<Label size="caption" tone="grey">
 							{when}

@@ -79,11 +79,13 @@ test("the clock, the advice and the day move on while Home stays open", async ({
 	await app.serve("/weather", snapshot);
 	await app.open({ at });
 	await expect(app.card("Outfit")).toContainText("Wear a light layer");
+	await expect(app.heading("Through the day")).toBeVisible();
 
 	await page.clock.fastForward("02:00:00");
 	await expect(app.text(/^Current location · 00:3\d$/)).toBeVisible();
 	await expect(app.card("Outfit")).toContainText("Wear a heavy coat");
 	await expect(app.row("Temperature")).toContainText("H 31°");
+	await expect(app.heading("Through the day")).toBeHidden();
 });
 
 test("Home credits Apple, and Data sources the station and GeoNames too", async ({

@@ -63,6 +63,7 @@ test("with no fix, the stored place stays and another can be chosen", async ({
 	});
 	await expect(app.card("Outfit")).toBeVisible();
 	await page.clock.fastForward(11_000);
+	await expect(app.text(/^Last known place · /)).toBeVisible();
 	await app.button("Choose another").click();
 	await page.getByLabel("Town or city").fill("rome");
 	await app.button(/^Rome/).click();
