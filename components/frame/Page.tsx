@@ -11,6 +11,7 @@ import {
 	KeyboardAvoidingView,
 	Platform,
 	StyleSheet,
+	useWindowDimensions,
 	View,
 	type ScrollViewProps,
 	type ViewStyle,
@@ -20,6 +21,8 @@ import { PageHeader, type PageHeaderProps } from "./PageHeader";
 import { ScrollArea } from "./ScrollArea";
 
 const COLUMN_WIDTH = 560;
+/** Under this, at the usual text size, a pinned foot would leave little to scroll. */
+const LEAST_PINNING_HEIGHT = 520;
 
 /** The screen edges that a page touches: all, unless it is a tab. */
 export const PageEdges = createContext<Edges | undefined>(undefined);
@@ -71,18 +74,23 @@ export interface PageProps
 	/** The space between sections. */
 	gap?: number;
 	columns?: 1 | 2;
+	/** The main action. A phone keeps it in sight; elsewhere it follows the sections. */
+	foot?: ReactNode;
 }
 
 /** A screen: the frame around a scrolling list of sections. */
 export function Page({
 	gap = 22,
 	columns,
+	foot,
 	refreshControl,
 	children,
 	...header
 }: PropsWithChildren<PageProps>): ReactNode {
-	const { scale } = useTheme();
+	const { isWide, scale, textScale } = useTheme();
+	const { height } = useWindowDimensions();
 	const column = useColumnStyle(columns);
+	const isPinned = !isWide && height >= LEAST_PINNING_HEIGHT * textScale;
 	return (
 		<PageFrame {...header}>
 			<ScrollArea
@@ -90,7 +98,11 @@ export function Page({
 				contentContainerStyle={[styles.content, column, { gap: gap * scale }]}
 			>
 				{children}
+				{foot && !isPinned && <View style={styles.foot}>{foot}</View>}
 			</ScrollArea>
+			{foot && isPinned && (
+				<View style={[column, styles.foot, styles.pinned]}>{foot}</View>
+			)}
 		</PageFrame>
 	);
 }
@@ -99,4 +111,6 @@ const styles = StyleSheet.create({
 	frame: { flex: 1 },
 	notice: { paddingBottom: 12 },
 	content: { flexGrow: 1, paddingTop: 2, paddingBottom: 20 },
+	foot: { gap: 8, paddingTop: 12 },
+	pinned: { paddingBottom: 20 },
 });

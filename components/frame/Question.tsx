@@ -1,7 +1,6 @@
 import { Button, type Action } from "@/components/ui/Button";
-import { Label } from "@/components/ui/Label";
+import { Heading } from "@/components/ui/Heading";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { Page } from "./Page";
 
 interface QuestionProps extends PropsWithChildren {
@@ -18,20 +17,17 @@ export function Question({
 	no,
 	children,
 }: QuestionProps): ReactNode {
+	// The safe answer stands first, where the second half of a double tap lands.
+	const answers = (
+		<>
+			<Button isSolid {...no} />
+			<Button {...yes} />
+		</>
+	);
 	return (
-		<Page exit="back" onExit={no.onPress}>
-			<Label role="heading" size="heading">
-				{question}
-			</Label>
+		<Page exit="back" onExit={no.onPress} foot={answers}>
+			<Heading>{question}</Heading>
 			{children}
-			<View style={styles.answers}>
-				<Button isSolid {...yes} />
-				<Button {...no} />
-			</View>
 		</Page>
 	);
 }
-
-const styles = StyleSheet.create({
-	answers: { marginTop: "auto", gap: 8 },
-});

@@ -15,7 +15,6 @@ import {
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { FormProvider, useController, useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import { FIELD_LABELS } from "./fieldLabels";
 import { PlanNotice } from "./PlanNotice";
 import { PreviewSchedule } from "./PreviewSchedule";
@@ -55,9 +54,15 @@ export function NotificationsForm(): ReactNode {
 			</Question>
 		);
 	}
+	const foot = (
+		<>
+			{isRefused && <Notice text="Not saved. Check the times above." />}
+			<Button isSolid label="Save" disabled={!mayAlert} onPress={handleSave} />
+		</>
+	);
 	return (
 		<FormProvider {...form}>
-			<Page title="Notifications" exit="back" gap={26}>
+			<Page title="Notifications" exit="back" gap={26} foot={foot}>
 				<PlanNotice />
 				{mayAlert && <PushNotice />}
 				<Toggle
@@ -71,26 +76,10 @@ export function NotificationsForm(): ReactNode {
 				) : (
 					<ScheduleFields disabled={!maySchedule} />
 				)}
-				<View style={styles.foot}>
-					{isRefused ? (
-						<Notice text="Not saved. Check the times above." />
-					) : (
-						<Label tone="grey">
-							Times are local to each place. Nothing makes a sound at night.
-						</Label>
-					)}
-					<Button
-						isSolid
-						label="Save"
-						disabled={!mayAlert}
-						onPress={handleSave}
-					/>
-				</View>
+				<Label tone="grey">
+					Times are local to each place. Nothing makes a sound at night.
+				</Label>
 			</Page>
 		</FormProvider>
 	);
 }
-
-const styles = StyleSheet.create({
-	foot: { marginTop: "auto", gap: 16 },
-});

@@ -1,11 +1,13 @@
 import { Icon } from "@/components/ui/Icon";
 import { GuidanceIcon } from "@/components/weather/GuidanceIcon";
+import { useAccess } from "@/hooks/useAccess";
 import { useServices } from "@/hooks/useServices";
 import { askForLocation } from "@/location/followInForeground";
 import { askForPush } from "@/push/registration";
 import { useInstall } from "@/stores/install";
 import { useLocationChoices, useLocationStatus } from "@/stores/location";
 import { usePushChoices } from "@/stores/push";
+import type { Access } from "@coatcheck/core/plus/gate";
 import { useState, type ReactNode } from "react";
 import { OnboardingStep } from "./OnboardingStep";
 
@@ -45,8 +47,17 @@ const PUSHES = [
 	},
 ];
 
+/** Delete all data leads back here, with any plan. */
+function describePushTerms({ isPlus, isPreview }: Access): string {
+	if (isPlus) return "Included in your Plus plan.";
+	return isPreview
+		? "Free for your first 3 days, then part of Plus."
+		: "Part of Plus, and off without it.";
+}
+
 export function Onboarding(): ReactNode {
 	const services = useServices();
+	const access = useAccess();
 	const [step, setStep] = useState<"location" | "notifications">("location");
 
 	function finish(): void {
@@ -87,7 +98,7 @@ export function Onboarding(): ReactNode {
 			title="Notifications"
 			lead="Know without opening the app."
 			points={PUSHES}
-			smallPrint="Free for your first 3 days, then part of Plus. They make no sound at night."
+			smallPrint={`${describePushTerms(access)} They make no sound at night.`}
 			onAllow={() => askForPush(services.push).then(finish)}
 			onSkip={handleSkipPush}
 		/>

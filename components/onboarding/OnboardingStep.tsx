@@ -1,10 +1,17 @@
 import { Page } from "@/components/frame/Page";
 import { Button } from "@/components/ui/Button";
+import { Heading } from "@/components/ui/Heading";
 import { Label } from "@/components/ui/Label";
+import { useTheme } from "@/components/ui/theme";
 import { GuidanceIcon } from "@/components/weather/GuidanceIcon";
 import type { GuidanceSymbol } from "@coatcheck/core/wording/cards";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+const ROOMY_HEIGHT = 700;
+const USUAL_HEADROOM = 84;
+const ROOMY = { symbolSize: 96, textSize: "title", gap: 18 } as const;
+const TIGHT = { symbolSize: 64, textSize: "lead", gap: 8 } as const;
 
 interface OnboardingStepProps {
 	symbol: GuidanceSymbol;
@@ -25,38 +32,38 @@ export function OnboardingStep({
 	onAllow,
 	onSkip,
 }: OnboardingStepProps): ReactNode {
+	const { textScale } = useTheme();
+	const spare = useWindowDimensions().height - ROOMY_HEIGHT * textScale;
+	const { symbolSize, textSize, gap } = spare >= 0 ? ROOMY : TIGHT;
+	const headroom = Math.max(USUAL_HEADROOM, spare / 2);
+	const question = (
+		<>
+			<Label tone="grey" style={styles.smallPrint}>
+				{smallPrint}
+			</Label>
+			<Button isSolid label="Allow" onPress={onAllow} />
+			<Button label="Not now" onPress={onSkip} />
+		</>
+	);
 	return (
-		<Page>
-			<View style={styles.pitch}>
-				<View style={styles.intro}>
-					<GuidanceIcon symbol={symbol} size={96} />
-					<Label role="heading" size="heading">
-						{title}
-					</Label>
-					<Label size="title">{lead}</Label>
+		<Page gap={gap} foot={question}>
+			<View style={{ flexGrow: 1, maxHeight: headroom }} />
+			<View style={{ gap: gap / 2, marginBottom: gap / 2 }}>
+				<GuidanceIcon symbol={symbol} size={symbolSize} />
+				<Heading>{title}</Heading>
+				<Label size={textSize}>{lead}</Label>
+			</View>
+			{points.map(({ icon, text }) => (
+				<View key={text} style={styles.point}>
+					{icon}
+					<Label size={textSize}>{text}</Label>
 				</View>
-				{points.map(({ icon, text }) => (
-					<View key={text} style={styles.point}>
-						{icon}
-						<Label size="title">{text}</Label>
-					</View>
-				))}
-			</View>
-			<View style={styles.question}>
-				<Label tone="grey" style={styles.smallPrint}>
-					{smallPrint}
-				</Label>
-				<Button isSolid label="Allow" onPress={onAllow} />
-				<Button label="Not now" onPress={onSkip} />
-			</View>
+			))}
 		</Page>
 	);
 }
 
 const styles = StyleSheet.create({
-	pitch: { flexGrow: 1, justifyContent: "center", gap: 18 },
-	intro: { gap: 8, marginBottom: 12 },
 	point: { flexDirection: "row", alignItems: "center", gap: 16 },
-	question: { flexGrow: 1, justifyContent: "center", gap: 6 },
-	smallPrint: { marginBottom: 10 },
+	smallPrint: { marginBottom: 8 },
 });

@@ -2,6 +2,7 @@ import { Button } from "@/components/ui/Button";
 import { Choice } from "@/components/ui/Choice";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
+import { useTheme } from "@/components/ui/theme";
 import { usePurchase } from "@/hooks/usePurchase";
 import type { Billing, Product } from "@/services/Billing";
 import type { Period } from "@coatcheck/core/plus/entitlement";
@@ -15,6 +16,7 @@ const PERIODS: Record<Period, { name: string; length: string }> = {
 };
 
 export function Offers({ billing }: { billing: Billing }): ReactNode {
+	const { isWide } = useTheme();
 	const { buy, restore, isBusy, message } = usePurchase(billing);
 	const {
 		data = [],
@@ -35,7 +37,7 @@ export function Offers({ billing }: { billing: Billing }): ReactNode {
 
 	return (
 		<>
-			<View style={styles.products}>
+			<View style={isWide ? styles.spaced : styles.filling}>
 				{chosen ? (
 					<View role="radiogroup" aria-label="Plan" style={styles.choices}>
 						{products.map(({ id, period, priceString, offer }) => (
@@ -86,7 +88,8 @@ function describeRenewal({ period, priceString, offer }: Product): string {
 }
 
 const styles = StyleSheet.create({
-	products: { flexGrow: 1 },
+	spaced: { marginBottom: 20 },
+	filling: { flexGrow: 1 },
 	choices: { gap: 20 },
 	actions: { gap: 8 },
 });

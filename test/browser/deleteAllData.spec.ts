@@ -21,6 +21,18 @@ test("Keep my data changes nothing", async ({ app }) => {
 	expect(app.requests.map(({ method }) => method)).not.toContain("DELETE");
 });
 
+test("a double tap on the row deletes nothing", async ({ app, page }) => {
+	await app.button("Back").click();
+	const row = app.button("Delete all data");
+	await row.evaluate((element) => element.scrollIntoView({ block: "end" }));
+	const { x, y, width, height } = await row.boundingBox();
+	const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+	await tap();
+	await expect(app.heading("Delete all data?")).toBeVisible();
+	await tap();
+	await expect(app.heading("Settings")).toBeVisible();
+});
+
 test("Delete leaves only the first launch and the purchase, and starts over under a new id", async ({
 	app,
 	page,
@@ -39,6 +51,7 @@ test("Delete leaves only the first launch and the purchase, and starts over unde
 
 	await app.button("Allow").click();
 	await expect(app.heading("Notifications")).toBeVisible();
+	await expect(app.text(/^Included in your Plus plan/)).toBeVisible();
 	await app.button("Not now").click();
 	await expect(app.heading("Bristol")).toBeVisible();
 	await expect

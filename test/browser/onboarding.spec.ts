@@ -9,7 +9,7 @@ test("check 1: with location allowed, onboarding ends on Home with four cards an
 	await app.expectAccessible();
 	expect(app.requests).toEqual([]);
 	await app.button("Allow").click();
-	await expect(app.heading("Notifications")).toBeVisible();
+	await expect(app.text(/^Free for your first 3 days/)).toBeVisible();
 	await app.button("Allow").click();
 
 	await expect(app.heading("Bristol")).toBeVisible();
@@ -67,9 +67,12 @@ test("the first launch starts the preview clock, and later ones leave it", async
 test("Not now holds even where the browser already allows location", async ({
 	app,
 }) => {
-	await app.open({ isOnboarded: false });
+	await app.open({
+		isOnboarded: false,
+		stores: { install: { firstLaunchAt: Date.parse("2027-01-01") } },
+	});
 	await app.button("Not now").click();
-	await expect(app.heading("Notifications")).toBeVisible();
+	await expect(app.text(/^Part of Plus, and off without it/)).toBeVisible();
 	await app.button("Not now").click();
 	await expect(app.heading("Choose a place")).toBeVisible();
 	expect(app.count("/towns/nearest")).toBe(0);
