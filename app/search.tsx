@@ -1,6 +1,7 @@
 import { goBack } from "@/components/frame/goBack";
 import { Page } from "@/components/frame/Page";
 import { UseMyLocation } from "@/components/location/UseMyLocation";
+import { PLACES_FULL } from "@/components/places/placesFull";
 import { getPaywallLink } from "@/components/plus/paywallLink";
 import { SearchField } from "@/components/search/SearchField";
 import { SearchResults } from "@/components/search/SearchResults";
@@ -17,9 +18,9 @@ import {
 	setManualPlace,
 	usePlaces,
 } from "@/stores/places";
-import type { Town } from "@coatcheck/core/places/place";
+import { TOO_MANY_PLACES, type Town } from "@coatcheck/core/places/place";
 import { mayUse } from "@coatcheck/core/plus/gate";
-import { Redirect } from "expo-router";
+import { Redirect, useNavigation } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 
 export default function PlaceSearchScreen(): ReactNode {
@@ -31,6 +32,7 @@ export default function PlaceSearchScreen(): ReactNode {
 	const isLocated = useIsLocated();
 	const [wasLocated] = useState(isLocated);
 	const isFollowing = useLocationStatus(({ state }) => state === "following");
+	const navigation = useNavigation();
 	const [text, setText] = useState("");
 	const [refusal, setRefusal] = useState<string | null>(null);
 
@@ -49,6 +51,7 @@ export default function PlaceSearchScreen(): ReactNode {
 		const place = createPlace(town, now());
 		if (maySave) {
 			const refused = addPlace(place);
+			if (refused === TOO_MANY_PLACES) return setRefusal(PLACES_FULL);
 			if (refused) return setRefusal(refused);
 			if (!isLocated) selectPlace(place.id);
 		} else {
@@ -65,7 +68,7 @@ export default function PlaceSearchScreen(): ReactNode {
 			caption={
 				replaced && !maySave ? `In place of ${replaced.name}` : undefined
 			}
-			exit={hasPlace ? "back" : undefined}
+			exit={hasPlace || navigation.canGoBack() ? "back" : undefined}
 		>
 			<SearchField text={text} onChange={handleType} />
 			{refusal && <Notice text={refusal} />}

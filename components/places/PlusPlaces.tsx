@@ -9,39 +9,52 @@ import {
 	removePlace,
 	usePlaces,
 } from "@/stores/places";
-import {
-	MAX_SAVED_PLACES,
-	TOO_MANY_PLACES,
-	type Place,
-} from "@coatcheck/core/places/place";
+import { MAX_SAVED_PLACES, type Place } from "@coatcheck/core/places/place";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useState, type ReactNode } from "react";
 import { PlaceRow } from "./PlaceRow";
-import { Remark, type RemarkProps } from "./Remark";
+import { PLACES_FULL } from "./placesFull";
+import { Remark } from "./Remark";
 import { SavedPlaces } from "./SavedPlaces";
+
+interface Removal {
+	place: Place;
+	index: number;
+}
+
+const NO_REMOVALS: Removal[] = [];
 
 export function PlusPlaces(): ReactNode {
 	const current = usePlaces(getCurrentLocation);
 	const saved = usePlaces((places) => places.saved);
-	const [remark, setRemark] = useState<RemarkProps | null>(null);
-	useFocusEffect(useCallback(() => () => setRemark(null), []));
+	const [isRefused, setIsRefused] = useState(false);
+	const [removals, setRemovals] = useState(NO_REMOVALS);
+	const lastRemoval = removals.at(-1);
+	useFocusEffect(
+		useCallback(
+			() => () => {
+				setIsRefused(false);
+				setRemovals(NO_REMOVALS);
+			},
+			[],
+		),
+	);
 
 	function handleAdd(): void {
 		if (saved.length < MAX_SAVED_PLACES) router.push("/search");
-		else setRemark({ text: `${TOO_MANY_PLACES}. Remove one first.` });
+		else setIsRefused(true);
 	}
 
 	function handleRemove(place: Place): void {
-		const handleUndo = (): void => {
-			addPlace(place);
-			movePlace(place.id, saved.indexOf(place));
-			setRemark(null);
-		};
 		removePlace(place.id);
-		setRemark({
-			text: `Removed ${place.name}`,
-			action: { label: "Undo", onPress: handleUndo },
-		});
+		setIsRefused(false);
+		setRemovals([...removals, { place, index: saved.indexOf(place) }]);
+	}
+
+	function handleUndo({ place, index }: Removal): void {
+		addPlace(place);
+		movePlace(place.id, index);
+		setRemovals(removals.slice(0, -1));
 	}
 
 	return (
@@ -64,7 +77,13 @@ export function PlusPlaces(): ReactNode {
 					/>
 				)}
 			</Page>
-			{remark && <Remark {...remark} />}
+			{isRefused && <Remark text={PLACES_FULL} />}
+			{lastRemoval && (
+				<Remark
+					text={`Removed ${lastRemoval.place.name}`}
+					action={{ label: "Undo", onPress: () => handleUndo(lastRemoval) }}
+				/>
+			)}
 		</>
 	);
 }

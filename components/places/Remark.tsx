@@ -3,7 +3,7 @@ import { Notice } from "@/components/ui/Notice";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-export type RemarkProps = ComponentProps<typeof Notice>;
+type RemarkProps = ComponentProps<typeof Notice>;
 
 /** A notice under a page: in sight however far it has scrolled, and moving no row. */
 export function Remark(notice: RemarkProps): ReactNode {

@@ -76,3 +76,16 @@ test("a lapsed subscriber keeps the saved place on choosing another", async ({
 		{ name: "Rome" },
 	]);
 });
+
+test("with no place yet, search has Back only where a page is behind it", async ({
+	app,
+	page,
+}) => {
+	await expect(app.heading("Choose a place")).toBeVisible();
+	await expect(app.button("Back")).toBeHidden();
+
+	await app.goTo("/places");
+	await page.getByRole("link", { name: "Choose a place" }).click();
+	await app.button("Back").click();
+	await expect(app.heading("Places")).toBeVisible();
+});
