@@ -32,7 +32,7 @@ export default function PaywallScreen(): ReactNode {
 			{billing ? (
 				<Offers billing={billing} />
 			) : (
-				<Notice text="Plus is sold in the phone app, for iPhone, iPad and Android." />
+				<Notice text="Plus is sold in the phone app, for iPhone, iPad and Android. It works there, not in a browser." />
 			)}
 			<View style={styles.legal}>
 				<TextLink

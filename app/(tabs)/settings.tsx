@@ -18,6 +18,7 @@ export default memo(function SettingsScreen(): ReactNode {
 			<DisplayRows />
 			<ValueRow label="Data sources" onPress={() => router.push("/sources")} />
 			<ValueRow label="Privacy" onPress={() => router.push("/privacy")} />
+			<ValueRow label="Terms" onPress={() => router.push("/terms")} />
 			<ValueRow
 				label="Delete all data"
 				onPress={() => router.push("/settings/delete")}

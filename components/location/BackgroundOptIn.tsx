@@ -7,6 +7,7 @@ import type { BackgroundLocator } from "@/services/Locator";
 import { useInstall } from "@/stores/install";
 import { useLocationChoices } from "@/stores/location";
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 
@@ -49,7 +50,13 @@ export function BackgroundOptIn({
 				onChange={handleChange}
 			/>
 			{!hasAlerts && (
-				<Label tone="grey">This runs only while alerts are on.</Label>
+				<Notice
+					text="This runs only while alerts are on."
+					action={{
+						label: "Notifications",
+						onPress: () => router.push("/settings/notifications"),
+					}}
+				/>
 			)}
 			{isChosen && access.data === false && (
 				<Notice

@@ -11,7 +11,7 @@ import type { ReactNode } from "react";
 import { openPaywall } from "./paywallLink";
 
 export function PlanRow(): ReactNode {
-	const { billing } = useServices();
+	const { billing, push } = useServices();
 	const { isPlus, isPreview, hasLapsed } = useAccess();
 	const period = usePlus(({ entitlement }) => entitlement?.period);
 	const firstLaunchAt = useInstall((install) => install.firstLaunchAt);
@@ -22,11 +22,13 @@ export function PlanRow(): ReactNode {
 	});
 
 	if (!isPlus) {
+		// A browser has neither of the things that the preview lends.
+		const hasPreview = isPreview && push.isSupported;
 		const afterPreview = hasLapsed ? "Free. Plus has ended" : "Free";
 		return (
 			<ValueRow
 				label="Plan"
-				value={isPreview ? `Preview, ${previewLeft}` : afterPreview}
+				value={hasPreview ? `Preview, ${previewLeft}` : afterPreview}
 				onPress={openPaywall}
 			/>
 		);

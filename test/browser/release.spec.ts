@@ -193,6 +193,7 @@ test("the web release offers no notification controls, and says why", async ({
 	await expect(app.row("Bristol")).toBeVisible();
 	await expect(page.getByRole("switch")).toHaveCount(0);
 	await app.tab("Settings").click();
+	await expect(app.button("Plan: Free")).toBeVisible();
 	await app.button("Notifications: In the phone app").click();
 	await expect(app.text("Not in a browser")).toBeVisible();
 });

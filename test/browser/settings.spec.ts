@@ -39,6 +39,24 @@ test("each setting shows on Home at once, offline too, and lasts", async ({
 	await expect(app.row("Wind")).toContainText("6 m/s");
 });
 
+test("Settings leads to the terms, and Location to the alerts that it needs", async ({
+	app,
+	page,
+}) => {
+	await app.open({ path: "/settings", plan: "yearly" });
+	await app.button("Terms").click();
+	await expect(app.heading("Everyday advice only")).toBeVisible();
+	await app.button("Back").click();
+
+	await app.row("Location").click();
+	const follow = page.getByRole("switch", { name: "Follow me when closed" });
+	await expect(follow).toBeDisabled();
+	await app.button("Notifications").click();
+	await app.button("Allow").click();
+	await app.button("Back").click();
+	await expect(follow).toBeEnabled();
+});
+
 test.describe("in the United States", () => {
 	test.use({ locale: "en-US" });
 
