@@ -2,13 +2,10 @@ import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import type { Position } from "../places/position";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/durations";
 import { toInstant } from "../time/instant";
+import { rememberByTime } from "../time/remember";
 import { readWallClock } from "../time/wallClock";
 
 const LARGEST_CLOCK_CHANGE_MS = 3 * HOUR_MS;
-const MAX_REMEMBERED = 10_000;
-
-// A burst asks the same few questions for thousands of installs.
-const remembered = new Map<string, number>();
 
 /**
  * The first time after `after` that a zone's clocks reach "HH:mm", once a day.
@@ -19,20 +16,19 @@ export function findNextFireTime(
 	timeZone: string,
 	after: number,
 ): number {
-	const key = `${time} ${timeZone} ${after}`;
-	let fireTime = remembered.get(key);
-	if (fireTime !== undefined) return fireTime;
+	return findNextOf(after, `${time} ${timeZone}`);
+}
 
+const findNextOf = rememberByTime((after, timeInZone): number => {
+	const [time, timeZone = ""] = timeInZone.split(" ");
 	let wallTime = Date.parse(`${readWallClock(after, timeZone).date}T${time}Z`);
+	let fireTime: number;
 	do {
 		fireTime = findFirstInstant(wallTime, timeZone);
 		wallTime += DAY_MS;
 	} while (fireTime <= after);
-
-	if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-	remembered.set(key, fireTime);
 	return fireTime;
-}
+});
 
 /** A wall time is what clocks show, counted as if it were UTC. */
 function toWallTime(instant: number, timeZone: string): number {

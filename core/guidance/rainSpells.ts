@@ -34,8 +34,7 @@ export function mayRain(hour: Hour): boolean {
 export type RainSpell = Run & RainVerdict;
 
 export function findRainSpells(hours: readonly Hour[]): RainSpell[] {
-	return findRuns(hours, mayRain).map((run) => ({
-		...run,
-		...judgeRain(run.hours),
-	}));
+	return findRuns(hours, mayRain).map((run) =>
+		Object.assign(run, judgeRain(run.hours)),
+	);
 }

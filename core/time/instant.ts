@@ -8,7 +8,7 @@ export const instantSchema = z
 		z.datetimeRegex({ offset: true }),
 		"Expected an ISO time with an offset",
 	)
-	.refine((text) => !Number.isNaN(Date.parse(text)), "Not a real time");
+	.regex(/(Z|[+-]([01]\d|2[0-3]):?[0-5]\d)$/, "Not a real time");
 
 export function toInstant(time: number): string {
 	return new Date(time).toISOString();

@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { rememberByTime } from "./remember";
 
 export interface WallClock {
 	/** yyyy-MM-dd, so dates compare as text. */
@@ -7,9 +8,6 @@ export interface WallClock {
 	readonly minute: number;
 }
 
-// Intl is slow, and rules ask about the same few dozen hours again and again.
-const MAX_RECENT_READINGS = 4096;
-const recentReadings = new Map<string, WallClock>();
 const readers = new Map<string, Intl.DateTimeFormat>();
 
 function getReader(timeZone: string): Intl.DateTimeFormat {
@@ -35,23 +33,16 @@ function getReader(timeZone: string): Intl.DateTimeFormat {
  * What clocks show in a zone. date-fns-tz passes through the device's zone in
  * this direction, and is an hour out when that zone skips the same wall time.
  */
-export function readWallClock(time: number, timeZone: string): WallClock {
-	const key = `${time} ${timeZone}`;
-	const known = recentReadings.get(key);
-	if (known) return known;
-
+export const readWallClock = rememberByTime((time, timeZone): WallClock => {
 	const [month, day, year, hour, minute] = getReader(timeZone)
 		.format(time)
 		.split(/\D+/);
-	const reading = {
+	return {
 		date: `${year}-${month}-${day}`,
 		hour: Number(hour),
 		minute: Number(minute),
 	};
-	if (recentReadings.size >= MAX_RECENT_READINGS) recentReadings.clear();
-	recentReadings.set(key, reading);
-	return reading;
-}
+});
 
 function isTimeZone(name: string): boolean {
 	try {

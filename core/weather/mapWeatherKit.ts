@@ -109,7 +109,7 @@ function mapReading(reading: WeatherKitReading): Conditions {
 		precipMm: null,
 		precipType: null,
 		uvIndex: reading.uvIndex,
-		conditionCode: reading.conditionCode,
+		conditionCode: mapCondition(reading),
 		isDaylight: reading.daylight,
 	};
 }
@@ -137,13 +137,20 @@ function mapDay(day: WeatherKitDay, timeZone: string): Day {
 		precipType: mapPrecipType(day),
 		uvMax: day.maxUvIndex,
 		aqiMax: null,
-		conditionCode: day.conditionCode,
+		conditionCode: mapCondition(day),
 	};
+}
+
+/** Swift spells the same codes with a lower-case first letter. */
+function mapCondition({
+	conditionCode: code,
+}: WeatherKitReading | WeatherKitDay): string | null {
+	return code && code.charAt(0).toUpperCase() + code.slice(1);
 }
 
 function mapPrecipType(row: WeatherKitHour | WeatherKitDay): PrecipType | null {
 	return (
-		getCondition(row.conditionCode).falling ??
+		getCondition(mapCondition(row)).falling ??
 		PRECIP_TYPES.get(row.precipitationType) ??
 		null
 	);

@@ -16,8 +16,7 @@ export function whole(value: number): number {
 
 export function roundTo(value: number, decimals: number): number {
 	// Summed fractions can land a hair under a half: 0.35 + 0.6 must give 1.0.
-	const scaled = Number((value * 10 ** decimals).toPrecision(12));
-	return whole(scaled) / 10 ** decimals;
+	return whole(value * 10 ** decimals + 1e-9) / 10 ** decimals;
 }
 
 /** A missing value reaches no threshold. */

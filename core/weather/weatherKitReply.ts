@@ -1,50 +1,53 @@
 import { z } from "zod/v3";
-import { orNull, soundRows } from "../api/lenient";
+import { orAbsent, orNull, soundRows } from "../api/lenient";
 import { instantSchema } from "../time/instant";
 import { webLinkSchema } from "./snapshot";
 
 const celsius = z.number().min(-120).max(90);
-const fraction = orNull(z.number().min(0).max(1));
-const amount = orNull(z.number().min(0).max(1000));
-const text = orNull(z.string());
-// Swift spells the same codes with a lower-case first letter.
-const conditionCode = orNull(
-	z.string().transform((code) => code.charAt(0).toUpperCase() + code.slice(1)),
-);
+const fraction = z.number().min(0).max(1);
+const amount = z.number().min(0).max(1000);
+const text = z.string();
 
-const readingSchema = z.object({
-	temperature: celsius,
-	temperatureApparent: orNull(celsius),
-	humidity: fraction,
-	windSpeed: amount,
-	windGust: amount,
-	windDirection: amount,
-	uvIndex: amount,
-	conditionCode,
-	daylight: orNull(z.boolean()),
-});
+const defineReading = (optional: typeof orNull) =>
+	z.object({
+		temperature: celsius,
+		temperatureApparent: optional(celsius),
+		humidity: optional(fraction),
+		windSpeed: optional(amount),
+		windGust: optional(amount),
+		windDirection: optional(amount),
+		uvIndex: optional(amount),
+		conditionCode: optional(text),
+		daylight: optional(z.boolean()),
+	});
 
-const hourSchema = readingSchema.extend({
-	forecastStart: instantSchema,
-	precipitationChance: fraction,
-	precipitationAmount: amount,
-	precipitationType: text,
-});
+const defineHour = (optional: typeof orNull) =>
+	defineReading(optional).extend({
+		forecastStart: instantSchema,
+		precipitationChance: optional(fraction),
+		precipitationAmount: optional(amount),
+		precipitationType: optional(text),
+	});
+
+const readingSchema = defineReading(orNull);
+
+// Forgiving each field takes three times as long, and hours are most of a reply.
+const hourSchema = defineHour(orAbsent).or(defineHour(orNull));
 
 const daySchema = z.object({
 	forecastStart: instantSchema,
 	temperatureMax: orNull(celsius),
 	temperatureMin: orNull(celsius),
-	precipitationChance: fraction,
-	precipitationType: text,
-	maxUvIndex: amount,
-	conditionCode,
+	precipitationChance: orNull(fraction),
+	precipitationType: orNull(text),
+	maxUvIndex: orNull(amount),
+	conditionCode: orNull(text),
 });
 
 const alertSchema = z.object({
-	description: z.string(),
-	source: z.string(),
-	severity: text,
+	description: text,
+	source: text,
+	severity: orNull(text),
 	detailsUrl: orNull(webLinkSchema),
 	effectiveTime: instantSchema,
 	expireTime: instantSchema,
@@ -56,7 +59,7 @@ export const weatherKitReplySchema = z.object({
 	currentWeather: readingSchema
 		.extend({
 			asOf: instantSchema,
-			precipitationIntensity: amount,
+			precipitationIntensity: orNull(amount),
 			metadata: orNull(
 				z.object({
 					attributionURL: orNull(webLinkSchema),
