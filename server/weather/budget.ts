@@ -27,24 +27,27 @@ export function createDailyBudget(
 	dailyCalls: number,
 	logger: Logger,
 ): Budget {
+	const count = db
+		.insert(weatherKitCalls)
+		.values({ day: sql.placeholder("day"), calls: 1 })
+		.onConflictDoUpdate({
+			target: weatherKitCalls.day,
+			set: { calls: sql`${weatherKitCalls.calls} + 1` },
+			setWhere: lt(weatherKitCalls.calls, dailyCalls),
+		})
+		// Every call queues on this row, so none waits for the disk. A database
+		// crash may forget the last moment's calls.
+		.returning({
+			mode: sql`set_config('synchronous_commit', 'off', true)`,
+		})
+		.prepare("count_weatherkit_call");
+
 	let spentDay: string | undefined;
 	return {
 		async spend(now) {
 			const day = toUtcDay(now);
 			if (day === spentDay) return false;
-			const counted = await db
-				.insert(weatherKitCalls)
-				.values({ day, calls: 1 })
-				.onConflictDoUpdate({
-					target: weatherKitCalls.day,
-					set: { calls: sql`${weatherKitCalls.calls} + 1` },
-					setWhere: lt(weatherKitCalls.calls, dailyCalls),
-				})
-				// Every call queues on this row, so none waits for the disk. A database
-				// crash may forget the last moment's calls.
-				.returning({
-					mode: sql`set_config('synchronous_commit', 'off', true)`,
-				});
+			const counted = await count.execute({ day });
 			if (counted.length > 0) return true;
 			if (day !== spentDay)
 				logger.error({ dailyCalls }, "The day's WeatherKit budget is spent");

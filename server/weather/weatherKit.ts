@@ -2,14 +2,15 @@ import {
 	REQUEST_TIMEOUT_MS,
 	type WeatherQuery,
 } from "@coatcheck/core/api/lookups";
-import { HOUR_MS, SECOND_MS } from "@coatcheck/core/time/durations";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@coatcheck/core/time/durations";
 import { toInstant } from "@coatcheck/core/time/instant";
 import { mapWeatherKit } from "@coatcheck/core/weather/mapWeatherKit";
 import {
 	FORECAST_HOURS,
 	type Snapshot,
 } from "@coatcheck/core/weather/snapshot";
-import { importPKCS8, SignJWT, type CryptoKey } from "jose";
+import { importPKCS8, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 
 /** Leaves time for our refusal to reach the app before it gives up. */
 const WEATHERKIT_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2 * SECOND_MS;
@@ -52,7 +53,10 @@ export async function fetchWeatherKit(
 	const { lat, lon, timeZone } = query;
 	const response = await fetch(
 		`${access.url}/api/v1/weather/en/${lat}/${lon}?${listParameters(query, now)}`,
-		{ headers: { Authorization: `Bearer ${await signToken(access)}` }, signal },
+		{
+			headers: { Authorization: `Bearer ${await tokens.forceFetch(access)}` },
+			signal,
+		},
 	);
 	if (!response.ok)
 		throw new WeatherKitRefusal(response.status, await response.text());
@@ -76,12 +80,15 @@ function listParameters(
 	});
 }
 
-const signingKeys = new WeakMap<WeatherKitAccess, Promise<CryptoKey>>();
+const tokens = new LRUCache<WeatherKitAccess, string>({
+	max: 1,
+	ttl: MINUTE_MS,
+	ignoreFetchAbort: true,
+	fetchMethod: signToken,
+});
 
 async function signToken(access: WeatherKitAccess): Promise<string> {
 	const { key, keyId, teamId, serviceId } = access;
-	const signingKey = signingKeys.get(access) ?? importPKCS8(key, "ES256");
-	signingKeys.set(access, signingKey);
 	// Backdated, as Apple refuses a token from a clock that runs ahead of its own.
 	return new SignJWT({ iss: teamId, sub: serviceId })
 		.setProtectedHeader({
@@ -91,5 +98,5 @@ async function signToken(access: WeatherKitAccess): Promise<string> {
 		})
 		.setIssuedAt("5 minutes ago")
 		.setExpirationTime("30 minutes")
-		.sign(await signingKey);
+		.sign(await importPKCS8(key, "ES256"));
 }
