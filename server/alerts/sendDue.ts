@@ -24,18 +24,26 @@ export async function sendDue(
 		if (sender) couriers.set(platform, createCourier(sender, now));
 	}
 
-	while (!signal?.aborted) {
-		const batch = await claimBatch(db, now());
-		if (!batch) return;
-		if (batch.hasMore) await onBacklog?.();
-		const served = await serveBatch(services, batch, couriers);
-		await settleBatch(db, batch, served, now());
+	const claim = async (): Promise<Batch | null> =>
+		signal?.aborted ? null : claimBatch(db, now());
 
+	async function settle(batch: Batch, served: Served[]): Promise<void> {
+		await settleBatch(db, batch, served, now());
 		const hasFailure = served.some(({ outcome }) => outcome?.kind === "failed");
 		logger[hasFailure ? "error" : "info"](
 			{ places: served.length, pushes: countOutcomes(served) },
 			"Served a batch",
 		);
+	}
+
+	let batch = await claim();
+	while (batch) {
+		if (batch.hasMore) await onBacklog?.();
+		const served = await serveBatch(services, batch, couriers);
+		// In a burst, the next claim need not wait for this save.
+		const next = batch.hasMore ? claim().catch(() => null) : null;
+		await settle(batch, served);
+		batch = (await next) ?? (await claim());
 	}
 }
 

@@ -48,8 +48,8 @@ async function savePlaces(
 		watch: after.watch,
 		// The place may have moved on since it was read.
 		settled_km: before.movedKm - after.movedKm,
-		run_at: after.runAt && toInstant(after.runAt),
-		held_until: after.heldUntil && toInstant(after.heldUntil),
+		run_at: after.runAt,
+		held_until: after.heldUntil,
 		failed_attempts: after.failedAttempts,
 		type: alert?.type,
 		digest: alert && hash("sha256", alert.digest).slice(0, 16),
@@ -60,12 +60,12 @@ async function savePlaces(
 			update ${places} as place set
 				watch = served.watch,
 				moved_km = place.moved_km - served.settled_km,
-				run_at = served.run_at,
-				held_until = served.held_until,
+				run_at = to_timestamp(served.run_at / 1000),
+				held_until = to_timestamp(served.held_until / 1000),
 				failed_attempts = served.failed_attempts
 			from jsonb_to_recordset(${JSON.stringify(rows)}) as served (
 				install_id uuid, id text, watch jsonb, settled_km float8,
-				run_at timestamptz, held_until timestamptz, failed_attempts int,
+				run_at float8, held_until float8, failed_attempts int,
 				type text, digest text
 			)
 			where (place.install_id, place.id) = (served.install_id, served.id)

@@ -1,4 +1,10 @@
-import { sql, type Column, type SQL } from "drizzle-orm";
+import {
+	getTableColumns,
+	sql,
+	type Column,
+	type SQL,
+	type Table,
+} from "drizzle-orm";
 import type { Database, Transaction } from "../db/database";
 import { installs, places } from "./schema";
 
@@ -12,22 +18,35 @@ export function isAnyOf(column: Column, values: readonly string[]): SQL {
 	return sql`${column} = any(${sql.param(values)})`;
 }
 
+/** A table's columns with the names and units that they have in TypeScript. */
+function listColumns(table: Table): string {
+	return Object.entries(getTableColumns(table))
+		.map(([key, column]) =>
+			column.getSQLType().startsWith("timestamp")
+				? `round(date_part('epoch', ${column.name}) * 1000) as "${key}"`
+				: `${column.name} as "${key}"`,
+		)
+		.join();
+}
+
+// As JSON, because decoding rows cell by cell takes a sixth of a worker's time.
+const installWithPlaces = sql.raw(`(
+	select to_json(install) from (
+		select ${listColumns(installs)}, array(
+			select place from (
+				select ${listColumns(places)} from places where install_id = installs.id
+			) place
+		) as places
+	) install
+)`);
+
 export async function loadInstalls(
 	db: Database | Transaction,
 	ids: readonly string[],
 ): Promise<Map<string, StoredInstall>> {
-	// Installs first: a revision may be older than the places read, never newer.
 	const rows = await db
-		.select()
+		.select({ install: sql<StoredInstall>`${installWithPlaces}` })
 		.from(installs)
 		.where(isAnyOf(installs.id, ids));
-	const byId = new Map<string, StoredInstall>(
-		rows.map((install) => [install.id, { places: [], ...install }]),
-	);
-	const placeRows = await db
-		.select()
-		.from(places)
-		.where(isAnyOf(places.installId, ids));
-	for (const place of placeRows) byId.get(place.installId)?.places.push(place);
-	return byId;
+	return new Map(rows.map(({ install }) => [install.id, install]));
 }
