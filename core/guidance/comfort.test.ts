@@ -1,4 +1,9 @@
-import { between, makeAir, makeBriefing } from "@/test/support/weather";
+import {
+	between,
+	makeAir,
+	makeBriefing,
+	WARNING,
+} from "@/test/support/weather";
 import { expect, test } from "vitest";
 import { explainComfort } from "../wording/comfort";
 
@@ -28,14 +33,6 @@ test.each([
 });
 
 const LATE = "2027-03-02T22:10:00Z";
-
-const WARNING = {
-	title: "Tornado Watch",
-	source: "Weather office",
-	url: null,
-	startsAt: "2027-03-02T08:00:00Z",
-	endsAt: "2027-03-02T12:00:00Z",
-};
 
 test.each([
 	["Pleasant at 20°", {}],

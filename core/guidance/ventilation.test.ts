@@ -1,4 +1,9 @@
-import { between, makeAir, makeBriefing } from "@/test/support/weather";
+import {
+	between,
+	makeAir,
+	makeBriefing,
+	WARNING,
+} from "@/test/support/weather";
 import { expect, test } from "vitest";
 import { explainVentilation } from "../wording/ventilation";
 
@@ -67,4 +72,9 @@ test.each([
 	const { bestWindow } = makeBriefing({ hours: between(0, hour, { temp: 0 }) })
 		.guidance.ventilation;
 	expect(bestWindow?.start).toBe(start && Date.parse(start));
+});
+
+test("an open window under an official warning points to it", () => {
+	const briefing = makeBriefing({ aqi: 1, warnings: [WARNING] });
+	expect(explainVentilation(briefing)).toBe("Clean air, but mind the warning");
 });

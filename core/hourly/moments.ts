@@ -30,10 +30,8 @@ export function sayPeriod(briefing: Briefing, run: Run): string {
 	const lastDay = nameDay(briefing, run.end - 1);
 	const endsAtMidnight = lastDay !== nameDay(briefing, run.end);
 	const start = format.time(run.start);
-	const end = addDay(
-		endsAtMidnight ? "midnight" : format.time(run.end),
-		lastDay,
-	);
+	const endTime = endsAtMidnight ? "midnight" : format.time(run.end);
+	const end = addDay(endTime, lastDay);
 
 	if (run.start === outlook.now.start) {
 		if (run.next) return `until ${end}`;
@@ -42,9 +40,10 @@ export function sayPeriod(briefing: Briefing, run: Run): string {
 			: `until at least ${end}`;
 	}
 	if (!run.next) return sayFrom(briefing, run.start);
-	return firstDay === lastDay
-		? `from ${start} to ${end}`
-		: `from ${start} ${firstDay} to ${end}`;
+	if (firstDay !== lastDay) return `from ${start} ${firstDay} to ${end}`;
+	// At the end, the day would seem to hold for the second time alone.
+	const range = `from ${start} to ${endTime}`;
+	return firstDay === TODAY ? range : `${firstDay} ${range}`;
 }
 
 /** "12 AM tomorrow" would be taken for the end of tomorrow. */

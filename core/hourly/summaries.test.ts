@@ -92,7 +92,7 @@ const SENTENCES = {
 			{ hours: between(54, 99, RAIN) },
 		],
 		[
-			"Rain from 6 AM to 7 AM tomorrow, 0.08 in altogether",
+			"Rain tomorrow from 6 AM to 7 AM, 0.08 in altogether",
 			{
 				hours: { 30: { precipMm: 2 } },
 				prefs: { rainUnit: "in", clock: "12h" },

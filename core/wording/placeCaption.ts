@@ -24,5 +24,5 @@ export function describePlace(
 		const { outfit } = advise(outlook, prefs.outfitShift).outfit;
 		parts.push(format.temp(outlook.now.temp), OUTFIT_NAMES[outfit]);
 	}
-	return parts.filter(Boolean).join(" · ");
+	return parts.filter(Boolean).join("\u00a0· ");
 }

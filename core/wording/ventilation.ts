@@ -73,6 +73,8 @@ function explainOpen(briefing: Briefing): string {
 		outlook.now.aqi === 1
 			? "Clean air"
 			: `${format.temp(outlook.now.temp)} outside`;
+	if (outlook.warnings.length > 0) return `${lead}, but mind the warning`;
+
 	const end = bestWindow ? getWindowEnd(briefing, bestWindow) : null;
 	const closer = bestWindow?.next && findAiringObstacle(bestWindow.next);
 	const [spell] = findRainSpells(outlook.hours);

@@ -24,7 +24,7 @@ test("Plus lists the current location, then each saved place with its time and w
 		"Current location · 21° · Light layer",
 	);
 	await expect(app.row("Tokyo")).toContainText(
-		/Japan · 17:1\d · 21° · Light layer/,
+		/Japan\s· 17:1\d\s· 21°\s· Light layer/,
 	);
 	await expect(app.button("Remove Bristol")).toHaveCount(0);
 	await app.expectAccessible();
@@ -204,7 +204,7 @@ test("Places and Notifications open offline, and changes wait for the network", 
 	await context.setOffline(true);
 
 	await app.tab("Places").click();
-	await expect(app.row("Rome")).toContainText(/Italy · 09:1\d$/);
+	await expect(app.row("Rome")).toContainText(/Italy\s· 09:1\d$/);
 	await waitForHandles(app);
 	await app.button("Remove Tokyo").click();
 	await app.tab("Settings").click();

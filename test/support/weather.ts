@@ -117,3 +117,11 @@ export function makeBriefing({ aqi, air, now, prefs, ...weather } = {}) {
 /** For `hours`: these values from one local hour up to, but not at, another. */
 export const between = (start, end, values) => (hour) =>
 	hour >= start && hour < end ? values : {};
+
+export const WARNING = {
+	title: "Tornado Watch",
+	source: "Weather office",
+	url: null,
+	startsAt: "2027-03-02T08:00:00Z",
+	endsAt: "2027-03-02T12:00:00Z",
+};
