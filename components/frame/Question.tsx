@@ -1,7 +1,14 @@
 import { Button, type Action } from "@/components/ui/Button";
 import { Heading } from "@/components/ui/Heading";
-import type { PropsWithChildren, ReactNode } from "react";
+import {
+	useEffect,
+	useState,
+	type PropsWithChildren,
+	type ReactNode,
+} from "react";
 import { Page } from "./Page";
+
+const DOUBLE_TAP_MS = 500;
 
 interface QuestionProps extends PropsWithChildren {
 	question: string;
@@ -17,11 +24,17 @@ export function Question({
 	no,
 	children,
 }: QuestionProps): ReactNode {
-	// The safe answer stands first, where the second half of a double tap lands.
+	// The second half of a double tap on the page before must not say yes.
+	const [isRead, setIsRead] = useState(false);
+	useEffect(() => {
+		const timer = setTimeout(() => setIsRead(true), DOUBLE_TAP_MS);
+		return () => clearTimeout(timer);
+	}, []);
+
 	const answers = (
 		<>
 			<Button isSolid {...no} />
-			<Button {...yes} />
+			<Button {...yes} disabled={yes.disabled || !isRead} />
 		</>
 	);
 	return (

@@ -27,8 +27,10 @@ test("a double tap on the row deletes nothing", async ({ app, page }) => {
 	await row.evaluate((element) => element.scrollIntoView({ block: "end" }));
 	const { x, y, width, height } = await row.boundingBox();
 	const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+	await page.clock.pauseAt("2027-03-02T08:20:30Z");
 	await tap();
-	await expect(app.heading("Delete all data?")).toBeVisible();
+	await expect(app.button("Delete")).toBeDisabled();
+	await page.clock.resume();
 	await tap();
 	await expect(app.heading("Settings")).toBeVisible();
 });
