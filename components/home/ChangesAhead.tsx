@@ -1,16 +1,15 @@
-import { Label, TITLE_LETTER_WIDTH } from "@/components/ui/Label";
+import { Label } from "@/components/ui/Label";
 import { Section } from "@/components/ui/Section";
-import { useTheme } from "@/components/ui/theme";
+import { TimedWords } from "@/components/weather/TimedWords";
 import type { Briefing } from "@coatcheck/core/wording/briefing";
 import {
 	describeChanges,
 	describeNoChanges,
 } from "@coatcheck/core/wording/changes";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 export function ChangesAhead({ briefing }: { briefing: Briefing }): ReactNode {
-	const { textScale } = useTheme();
 	const changes = describeChanges(briefing);
 	const longestTime = Math.max(0, ...changes.map(({ when }) => when.length));
 	return (
@@ -21,26 +20,15 @@ export function ChangesAhead({ briefing }: { briefing: Briefing }): ReactNode {
 				</Label>
 			)}
 			{changes.map(({ kind, at, when, title, detail }) => (
-				<View key={kind + at} accessible style={styles.change}>
-					<Label
-						size="title"
-						style={{
-							minWidth: longestTime * TITLE_LETTER_WIDTH * textScale,
-						}}
-					>
-						{when}
-					</Label>
-					<View style={[styles.words, { flexBasis: 140 * textScale }]}>
-						<Label size="title">{title}</Label>
-						<Label tone="grey">{detail}</Label>
-					</View>
+				<View key={kind + at} accessible>
+					<TimedWords
+						time={when}
+						timeLength={longestTime}
+						title={title}
+						detail={detail}
+					/>
 				</View>
 			))}
 		</Section>
 	);
 }
-
-const styles = StyleSheet.create({
-	change: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
-	words: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,6 +1,8 @@
-import { Label, TITLE_LETTER_WIDTH } from "@/components/ui/Label";
+import { useColumnStyle } from "@/components/frame/Page";
+import { Label } from "@/components/ui/Label";
 import { useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
+import { TimedWords } from "@/components/weather/TimedWords";
 import {
 	sayMeaning,
 	sayValue,
@@ -8,10 +10,9 @@ import {
 	type HourRow,
 } from "@coatcheck/core/hourly/rows";
 import { findSlotIndex } from "@coatcheck/core/hourly/slots";
-import { memo, useMemo, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useColumnStyle } from "@/components/frame/Page";
 import type { ChosenHour } from "./chosenHour";
 
 interface HourLineProps {
@@ -31,11 +32,7 @@ export const HourLine = memo(function HourLine({
 		chosen,
 		({ inList }) => rows[findSlotIndex(rows, inList)] === row,
 	);
-	const brief = useMemo(
-		() => ({ ...row, advice: row.shortAdvice ?? row.advice }),
-		[row],
-	);
-	const longestTime = Math.max(...rows.map(({ time }) => time.length));
+	const brief = { ...row, advice: row.shortAdvice ?? row.advice };
 	return (
 		<View style={column}>
 			{row.heading && (
@@ -53,38 +50,20 @@ export const HourLine = memo(function HourLine({
 				onPress={() =>
 					chosen.setState({ inChart: row.start, inList: row.start })
 				}
-				style={[styles.line, { paddingVertical: 3 * textScale ** 2 }]}
+				style={{ paddingVertical: 3 * textScale ** 2 }}
 			>
-				<Label
-					size="title"
-					isUnderlined={isChosen}
-					style={{ minWidth: longestTime * TITLE_LETTER_WIDTH * textScale }}
-				>
-					{row.time}
-				</Label>
-				<Words row={brief} />
+				<TimedWords
+					time={row.time}
+					timeLength={Math.max(...rows.map(({ time }) => time.length))}
+					title={sayValue(brief)}
+					detail={sayMeaning(brief)}
+					isChosen={isChosen}
+				/>
 			</Touchable>
-		</View>
-	);
-});
-
-const Words = memo(function Words({ row }: { row: HourRow }): ReactNode {
-	const { textScale } = useTheme();
-	return (
-		<View style={[styles.words, { flexBasis: 140 * textScale }]}>
-			<Label size="title">{sayValue(row)}</Label>
-			<Label tone="grey">{sayMeaning(row)}</Label>
 		</View>
 	);
 });
 
 const styles = StyleSheet.create({
 	heading: { paddingTop: 14, paddingBottom: 4 },
-	line: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		justifyContent: "flex-start",
-		columnGap: 8,
-	},
-	words: { flexGrow: 1, flexShrink: 1 },
 });

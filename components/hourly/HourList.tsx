@@ -38,11 +38,14 @@ const Footer = (): ReactNode => use(EndsContext).footer;
 export function HourList({
 	rows,
 	chosen,
-	...ends
+	header,
+	footer,
 }: RowsProps & Ends): ReactNode {
+	const drawn = useDeferredValue(rows, null);
+	const isWaiting = rows !== null && drawn === null;
 	return (
-		<EndsContext value={ends}>
-			<Rows rows={useDeferredValue(rows, null)} chosen={chosen} />
+		<EndsContext value={{ header, footer: !isWaiting && footer }}>
+			<Rows rows={drawn} chosen={chosen} />
 		</EndsContext>
 	);
 }

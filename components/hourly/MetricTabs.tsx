@@ -13,7 +13,7 @@ import {
 
 /** The narrowest window that fits three names abreast, at the usual text size. */
 const LEAST_GRID_WIDTH = 320;
-const COLUMN_WIDTHS = ["39%", "36%", "24%"] as const;
+const COLUMN_WIDTHS = ["43%", "36%", "20%"] as const;
 
 interface MetricTabsProps {
 	chosen: Metric;

@@ -40,6 +40,17 @@ test("a small phone keeps main actions in sight and time ranges whole", async ({
 	await expect(app.text(/^Not saved/)).toBeInViewport({ ratio: 1 });
 });
 
+test("a small phone shows the way to the locked days", async ({
+	app,
+	page,
+}) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await app.open({ path: "/forecast" });
+	await expect(app.button("See 10 days with Plus")).toBeInViewport({
+		ratio: 1,
+	});
+});
+
 test("text at twice its size breaks no word and covers no button", async ({
 	app,
 	page,

@@ -26,7 +26,7 @@ function Arrows({
 	degrees: Series;
 }): ReactNode {
 	const { colors } = useTheme();
-	const { x, bottom, axisTop, fontSize, hourWidth } = frame;
+	const { x, width, bottom, axisTop, fontSize, hourWidth } = frame;
 	const every = Math.ceil((fontSize * 1.6) / hourWidth);
 	const middle = (bottom + axisTop) / 2;
 	return (
@@ -40,7 +40,8 @@ function Arrows({
 			{degrees.map(
 				(from, index) =>
 					from !== null &&
-					index % every === Math.floor(every / 2) && (
+					index % every === Math.floor(every / 2) &&
+					x(index) + fontSize / 2 <= width && (
 						<Path
 							key={index}
 							d={ARROW}
@@ -62,7 +63,7 @@ interface AmountsProps {
 function Amounts({ frame, amounts, max, maxLabel }: AmountsProps): ReactNode {
 	const { colors } = useTheme();
 	const { left, width, bottom, axisTop, fontSize } = frame;
-	const y = scaleLinear([0, max], [axisTop, bottom + fontSize * 1.25]);
+	const y = scaleLinear([0, max], [axisTop, bottom + fontSize * 1.5]);
 	const bars = amounts.flatMap((amount, index) =>
 		amount ? placeBar(frame, index, y(amount), axisTop) : [],
 	);
