@@ -1,30 +1,25 @@
-import { useTheme } from "@/components/ui/theme";
 import { useState, type ReactNode, type Ref } from "react";
 import {
-	Animated,
 	ScrollView,
 	StyleSheet,
 	View,
 	type ScrollViewProps,
 } from "react-native";
+import { createStore } from "zustand";
+import { ScrollGauge } from "./ScrollGauge";
 
-const LEAST_THUMB_HEIGHT = 24;
-
-/** A ScrollView whose position shows as a thin line at the right edge. */
+/** A ScrollView with our own gauge in place of the system's bar. */
 export function ScrollArea({
 	onScroll,
 	onLayout,
 	onContentSizeChange,
 	...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-	const { colors } = useTheme();
-	const [offset] = useState(() => new Animated.Value(0));
+	const [offset] = useState(() => createStore(() => 0));
 	const [visible, setVisible] = useState(0);
 	const [total, setTotal] = useState(0);
 
 	const isScrollable = visible > 0 && total > visible + 1;
-	const height = Math.max(LEAST_THUMB_HEIGHT, (visible / total) * visible);
-	const ink = { backgroundColor: colors.ink };
 
 	return (
 		<View style={styles.area}>
@@ -38,7 +33,7 @@ export function ScrollArea({
 				{...props}
 				showsVerticalScrollIndicator={false}
 				onScroll={(event) => {
-					offset.setValue(event.nativeEvent.contentOffset.y);
+					offset.setState(event.nativeEvent.contentOffset.y);
 					onScroll?.(event);
 				}}
 				onLayout={(event) => {
@@ -51,25 +46,7 @@ export function ScrollArea({
 				}}
 			/>
 			{isScrollable && (
-				<View style={styles.gauge}>
-					<View style={[styles.line, ink]} />
-					<Animated.View
-						style={[
-							ink,
-							{
-								height,
-								transform: [
-									{
-										translateY: Animated.multiply(
-											offset,
-											(visible - height) / (total - visible),
-										),
-									},
-								],
-							},
-						]}
-					/>
-				</View>
+				<ScrollGauge offset={offset} visible={visible} total={total} />
 			)}
 		</View>
 	);
@@ -77,14 +54,4 @@ export function ScrollArea({
 
 const styles = StyleSheet.create({
 	area: { flex: 1 },
-	gauge: {
-		position: "absolute",
-		top: 0,
-		bottom: 0,
-		right: 8,
-		width: 5,
-		overflow: "hidden",
-		pointerEvents: "none",
-	},
-	line: { position: "absolute", top: 0, bottom: 0, left: 2, width: 1 },
 });
