@@ -1,3 +1,4 @@
+import { afterPaint } from "@/runtime/afterPaint";
 import { useEffect, useEffectEvent, useState } from "react";
 
 /**
@@ -14,14 +15,7 @@ export function useAheadOfAddress<Choice extends string>(
 
 	useEffect(() => {
 		if (pending === null) return;
-		let timer: ReturnType<typeof setTimeout> | undefined;
-		const frame = requestAnimationFrame(() => {
-			timer = setTimeout(() => catchUp(pending));
-		});
-		return () => {
-			cancelAnimationFrame(frame);
-			clearTimeout(timer);
-		};
+		return afterPaint(() => catchUp(pending));
 	}, [pending]);
 
 	return [pending ?? addressed, setPending];

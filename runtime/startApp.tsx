@@ -1,3 +1,4 @@
+import { AnswersFirst } from "@/components/frame/AnswersFirst";
 import { preloadScreens } from "@/components/frame/lazyScreen";
 import { loadFonts } from "@/components/ui/fonts";
 import { ThemeProvider } from "@/components/ui/theme";
@@ -53,7 +54,9 @@ export function startApp(
 					<QueryClientProvider client={queryClient}>
 						<ThemeProvider>
 							<Frame>
-								<ExpoRoot context={routes} />
+								<AnswersFirst>
+									<Router />
+								</AnswersFirst>
 							</Frame>
 						</ThemeProvider>
 					</QueryClientProvider>
@@ -63,6 +66,11 @@ export function startApp(
 	}
 
 	registerRootComponent(App);
+}
+
+/** A component of its own, so that the router's code first runs when it is drawn. */
+function Router(): ReactNode {
+	return <ExpoRoot context={routes} />;
 }
 
 async function prepare(services: Services): Promise<void> {

@@ -1,0 +1,46 @@
+import { Home } from "@/components/home/Home";
+import { useShownPlace } from "@/hooks/useShownPlace";
+import { afterPaint } from "@/runtime/afterPaint";
+import { useInstall } from "@/stores/install";
+import { useEffect, useState, type ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { TabFrame } from "./TabFrame";
+
+/** As in the router's own first frame. */
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/**
+ * Starting the router is a third of a browser's launch, so a still Home is
+ * painted before it. A phone's native stack might blink at the swap.
+ */
+export function AnswersFirst({ children }: { children: ReactNode }): ReactNode {
+	const place = useShownPlace();
+	const [isStill, setIsStill] = useState(() => !!place && opensOnHome());
+	useEffect(() => afterPaint(() => setIsStill(false)), []);
+
+	if (!isStill || !place) return children;
+	return (
+		<SafeAreaInsetsContext value={NO_INSETS}>
+			<View aria-hidden testID="still-home" style={styles.still}>
+				<TabFrame
+					scenes={[{ route: "index", content: <Home place={place} /> }]}
+					addressed="index"
+					onNavigate={() => {}}
+				/>
+			</View>
+		</SafeAreaInsetsContext>
+	);
+}
+
+function opensOnHome(): boolean {
+	return (
+		Platform.OS === "web" &&
+		location.pathname === "/" &&
+		useInstall.getState().isOnboarded
+	);
+}
+
+const styles = StyleSheet.create({
+	still: { flex: 1, pointerEvents: "none" },
+});
