@@ -5,7 +5,7 @@ import { Label } from "@/components/ui/Label";
 import { TOUCH_TARGET } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Action } from "@/components/ui/Button";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { goBack } from "./goBack";
 
@@ -25,7 +25,7 @@ export interface PageHeaderProps {
 	action?: IconButtonProps;
 }
 
-export function PageHeader({
+export const PageHeader = memo(function PageHeader({
 	title,
 	caption,
 	captionIcon,
@@ -83,7 +83,7 @@ export function PageHeader({
 			<View style={styles.side}>{action && <IconButton {...action} />}</View>
 		</View>
 	);
-}
+});
 
 function ExitButton(props: IconButtonProps): ReactNode {
 	useBackKey(props.onPress);

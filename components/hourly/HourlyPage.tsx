@@ -4,14 +4,14 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { NoWeather } from "@/components/weather/NoWeather";
 import { OfflineBanner } from "@/components/weather/OfflineBanner";
 import { useWeather, type Weather } from "@/hooks/useWeather";
-import { describeHourly } from "@coatcheck/core/hourly/describeHourly";
 import type { Place } from "@coatcheck/core/places/place";
-import { memo, useMemo, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChartSection } from "./ChartSection";
 import { useChosenHour } from "./chosenHour";
 import { HourList } from "./HourList";
 import { MetricTabs } from "./MetricTabs";
+import { useHourlyView } from "./useHourlyView";
 import { useMetric } from "./useMetric";
 
 export function HourlyPage({ place }: { place: Place }): ReactNode {
@@ -20,11 +20,7 @@ export function HourlyPage({ place }: { place: Place }): ReactNode {
 	const chosen = useChosenHour();
 	const column = useColumnStyle();
 	const { data } = weather;
-	const describe = useMemo(
-		() => data && describeHourly(data.briefing, data.air),
-		[data],
-	);
-	const view = useMemo(() => describe?.(metric), [describe, metric]);
+	const view = useHourlyView(data, metric);
 
 	const header = (
 		<View style={[column, styles.header]}>

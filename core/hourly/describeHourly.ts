@@ -22,7 +22,7 @@ export const METRIC_SPECS: Record<Metric, MetricSpec> = {
 	uv: UV,
 };
 
-/** Reads the place's clock once, for all six metrics. */
+/** Reads the place's clock once for all six metrics, and describes each once. */
 export function describeHourly(
 	briefing: Briefing,
 	air: AirReport | null,
@@ -32,7 +32,7 @@ export function describeHourly(
 	const hasAirForecast = hours.some(
 		(hour) => hour !== now && hour.aqi !== null,
 	);
-	return (metric) => {
+	function describe(metric: Metric): HourlyView {
 		if (metric !== "air" || hasAirForecast)
 			return describeForecast(briefing, slots, METRIC_SPECS[metric]);
 		return air?.index
@@ -42,7 +42,9 @@ export function describeHourly(
 					title: nameSpan(slots),
 					...explainNoAir(briefing, air),
 				};
-	};
+	}
+	const views: Partial<Record<Metric, HourlyView>> = {};
+	return (metric) => (views[metric] ??= describe(metric));
 }
 
 function describeForecast(
