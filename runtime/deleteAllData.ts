@@ -6,8 +6,8 @@ import { useLocationChoices, useLocationStatus } from "@/stores/location";
 import { useOutbox } from "@/stores/outbox";
 import { usePlaces } from "@/stores/places";
 import { usePushChoices } from "@/stores/push";
+import { eraseStore } from "@/stores/savedStore";
 import { useNotificationPrefs, useSettings } from "@/stores/settings";
-import type { StoreApi } from "zustand";
 
 /** Only the first-launch date and the store's purchase remain. */
 export async function deleteAllData({ identity }: Services): Promise<void> {
@@ -20,16 +20,12 @@ export async function deleteAllData({ identity }: Services): Promise<void> {
 	const renewal = identity.renewInstallId();
 	useInstall.setState({ isOnboarded: false, pushToken: null });
 	leaveCurrentLocation();
-	reset(usePlaces);
-	reset(useSettings);
-	reset(useNotificationPrefs);
-	reset(usePushChoices);
-	reset(useLocationChoices);
-	reset(useLocationStatus);
+	eraseStore(usePlaces);
+	eraseStore(useSettings);
+	eraseStore(useNotificationPrefs);
+	eraseStore(usePushChoices);
+	eraseStore(useLocationChoices);
+	useLocationStatus.setState(useLocationStatus.getInitialState());
 	queryClient.clear();
 	await renewal;
-}
-
-function reset<State>(store: StoreApi<State>): void {
-	store.setState(store.getInitialState(), true);
 }

@@ -19,6 +19,7 @@ export const useLocationChoices = createSavedStore<LocationChoices>(
 		needsName: z.boolean(),
 	},
 	{ isDeclined: false, followsInBackground: false, needsName: false },
+	{ ifUnread: { isDeclined: true } },
 );
 
 export type LocationState =

@@ -12,6 +12,7 @@ export const usePushChoices = createSavedStore<PushChoices>(
 	"push",
 	{ isDeclined: z.boolean() },
 	{ isDeclined: false },
+	{ ifUnread: { isDeclined: true } },
 );
 
 interface PushStatus {

@@ -57,3 +57,24 @@ test("what could not be read is not written over", async () => {
 	await (await openSettings()).setState({ windUnit: "mph" });
 	expect(readStore("settings")).toEqual(settings);
 });
+
+test("Delete all data writes over it all the same", async () => {
+	const { storage, readStore, services } = await launchHeadless();
+	storage.getItem.mockRejectedValue(new Error("Disk I/O error"));
+	await (await import("@/runtime/restoreState")).restoreState(services);
+	await (await import("@/runtime/deleteAllData")).deleteAllData(services);
+	expect(readStore("places")).toMatchObject({ current: null, saved: [] });
+});
+
+test('a "Not now" that could not be read still holds', async () => {
+	const { storage } = await launchHeadless();
+	storage.getItem.mockRejectedValue(new Error("Disk I/O error"));
+	const { whenRestored } = await import("./savedStore");
+	for (const store of [
+		(await import("./push")).usePushChoices,
+		(await import("./location")).useLocationChoices,
+	]) {
+		await whenRestored(store);
+		expect(store.getState().isDeclined).toBe(true);
+	}
+});

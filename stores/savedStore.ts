@@ -48,6 +48,8 @@ export function createSavedStore<State extends object>(
 	name: string,
 	fields: { [Field in keyof State]: Parser<State[Field]> },
 	defaults: NoInfer<State>,
+	/** Where a default would be unsafe in place of what could not be read. */
+	{ ifUnread }: { ifUnread?: Partial<NoInfer<State>> } = {},
 ): SavedStore<State> {
 	const key = `coatcheck.${name}`;
 	const store = create<State>()(
@@ -62,12 +64,18 @@ export function createSavedStore<State extends object>(
 					const parsed = value === undefined ? null : schema.safeParse(value);
 					if (parsed?.success) state[field] = parsed.data;
 				}
-				return state as State;
+				return { ...state, ...(unreadKeys.has(key) && ifUnread) } as State;
 			},
 		}),
 	);
 	onWriteByOtherTab(key, () => void store.persist.rehydrate());
 	return store;
+}
+
+/** Back to the defaults, on the disk too, even over what could not be read. */
+export function eraseStore<State>(store: SavedStore<State>): void {
+	unreadKeys.delete(store.persist.getOptions().name);
+	store.setState(store.getInitialState(), true);
 }
 
 interface Restorable {

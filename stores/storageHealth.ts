@@ -31,3 +31,8 @@ export function retryFailedSaves(): void {
 	for (const [key, write] of latestWrites)
 		if (unsaved.includes(key)) void trackSave(key, write);
 }
+
+/** For a key that holds something newer by now. */
+export function dropFailedSave(key: string): void {
+	void trackSave(key, async () => {});
+}

@@ -59,6 +59,7 @@ export function onServerCopyChange(listener: () => void): void {
 		useSettings,
 		usePlaces,
 	]) {
-		store.subscribe(listener);
+		// What another tab saved is that tab's to send.
+		store.subscribe(() => store.persist.hasHydrated() && listener());
 	}
 }

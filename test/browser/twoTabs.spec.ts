@@ -39,3 +39,30 @@ test("Delete all data reaches the other tab, which gives up the old id", async (
 	await expect.poll(() => readLastSent(other, "/installs")).toBeDefined();
 	expect(readLastSent(other, "/installs").installId).not.toBe(installId);
 });
+
+test("a change is sent by its own tab alone, and outlasts the other's failed save", async ({
+	app,
+	page,
+}) => {
+	const other = await openTwice(app);
+	await page.evaluate(() => {
+		window.setItem = Storage.prototype.setItem;
+		Storage.prototype.setItem = () => {
+			throw new DOMException("Full", "QuotaExceededError");
+		};
+	});
+	await app.row("Theme").click();
+	await page.getByRole("radio", { name: "Light" }).click();
+	const notice = app.text(/^Changes can't be saved/);
+	await expect(notice).toBeVisible();
+	await page.evaluate(() => void (Storage.prototype.setItem = window.setItem));
+	const requestCount = app.requests.length;
+
+	await other.row("Clock").click();
+	await other.page.getByRole("radio", { name: /^12/ }).click();
+	await expect(notice).toBeHidden();
+	await app.leaveAndReturn();
+	await Promise.all([app.settle(), other.settle()]);
+	expect(await app.readStore("settings")).toMatchObject({ clock: "12h" });
+	expect(app.requests).toHaveLength(requestCount);
+});
