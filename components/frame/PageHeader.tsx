@@ -55,7 +55,7 @@ export const PageHeader = memo(function PageHeader({
 					<Label
 						size="caption"
 						tone="grey"
-						numberOfLines={2}
+						numberOfLines={3}
 						isCentered
 						style={styles.words}
 					>

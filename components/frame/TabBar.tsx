@@ -2,7 +2,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 interface Tab {
@@ -38,6 +38,7 @@ export function TabBar({ shown, onChoose }: TabBarProps): ReactNode {
 			edges={isWide ? ["top", "left"] : ["bottom", "left", "right"]}
 			style={isWide ? styles.rail : styles.bar}
 		>
+			{isWide && <View style={styles.headroom} />}
 			{TABS.map(({ route, label, icon }) => (
 				<Touchable
 					key={route}
@@ -60,6 +61,8 @@ const styles = StyleSheet.create({
 		justifyContent: "space-around",
 		paddingVertical: 4,
 	},
-	rail: { paddingTop: 80, paddingHorizontal: 14, gap: 16 },
+	rail: { paddingHorizontal: 14, gap: 16 },
+	// It gives way on a phone that lies on its side.
+	headroom: { flexBasis: 64, flexShrink: 1 },
 	tab: { alignItems: "center", padding: 12 },
 });

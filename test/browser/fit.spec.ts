@@ -40,7 +40,7 @@ test("a small phone keeps main actions in sight and time ranges whole", async ({
 	await expect(app.text(/^Not saved/)).toBeInViewport({ ratio: 1 });
 });
 
-test("a small phone shows the way to the locked days", async ({
+test("a small phone shows the way to the locked days, and on its side every tab", async ({
 	app,
 	page,
 }) => {
@@ -49,6 +49,9 @@ test("a small phone shows the way to the locked days", async ({
 	await expect(app.button("See 10 days with Plus")).toBeInViewport({
 		ratio: 1,
 	});
+	await page.setViewportSize({ width: 800, height: 340 });
+	await expect(page.getByRole("tablist")).toHaveCSS("flex-direction", "column");
+	await expect(app.tab("Settings")).toBeInViewport({ ratio: 1 });
 });
 
 test("text at twice its size breaks no word and covers no button", async ({
