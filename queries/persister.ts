@@ -8,7 +8,7 @@ const OPTIONS = {
 	throttleTime: 0,
 };
 
-/** The library's own writes nothing until the clock is past its last write again. */
+/** After the clock goes back, the library's persister stops writing, so we make a new one. */
 export function createPersister(): Persister {
 	let persister = createAsyncStoragePersister(OPTIONS);
 	let lastWriteAt = 0;

@@ -1,5 +1,6 @@
 import { AnswersFirst } from "@/components/frame/AnswersFirst";
 import { preloadScreens } from "@/components/frame/lazyScreen";
+import "@/components/ui/browser.css";
 import { loadFonts } from "@/components/ui/fonts";
 import { ThemeProvider } from "@/components/ui/theme";
 import { ServicesContext } from "@/hooks/useServices";

@@ -3,7 +3,6 @@ import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { loadAsync } from "expo-font";
 import { Platform } from "react-native";
 import weatherIcons from "weathericons/font/weathericons-regular-webfont.ttf";
-import "./browser.css";
 
 export const TEXT_FONT = "PublicSans";
 export const WEATHER_FONT = "WeatherIcons";

@@ -40,7 +40,7 @@ export async function sendDue(
 	while (batch) {
 		if (batch.hasMore) await onBacklog?.();
 		const served = await serveBatch(services, batch, couriers);
-		// In a burst, the next claim need not wait for this save.
+		// In a burst, the next claim need not wait for this save. One that fails is made again.
 		const next = batch.hasMore ? claim().catch(() => null) : null;
 		await settle(batch, served);
 		batch = (await next) ?? (await claim());
