@@ -1,6 +1,4 @@
-import { Icon } from "@/components/ui/Icon";
-import { Label } from "@/components/ui/Label";
-import { useTheme } from "@/components/ui/theme";
+import { IconLabel } from "@/components/ui/IconLabel";
 import type { NotificationForm } from "@coatcheck/core/prefs/notificationForm";
 import type { ReactNode } from "react";
 import { useFormState } from "react-hook-form";
@@ -15,7 +13,6 @@ export function FieldError({
 }: {
 	name: keyof NotificationForm;
 }): ReactNode {
-	const { textScale } = useTheme();
 	const message = useFormState<NotificationForm>().errors[name]?.message;
 	if (!message) return null;
 	return (
@@ -25,15 +22,13 @@ export function FieldError({
 			id={getErrorId(name)}
 			style={styles.error}
 		>
-			<View style={[styles.firstLine, { height: 20 * textScale }]}>
-				<Icon name="error" size={20} />
-			</View>
-			<Label>{message}</Label>
+			<IconLabel icon="error" gap={8}>
+				{message}
+			</IconLabel>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	error: { flexDirection: "row", gap: 8, paddingTop: 8 },
-	firstLine: { justifyContent: "center" },
+	error: { paddingTop: 8 },
 });

@@ -1,5 +1,5 @@
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { Label } from "@/components/ui/Label";
+import { getLineHeight, Label } from "@/components/ui/Label";
 import type { Tone } from "@/components/ui/palette";
 import { TOUCH_TARGET, useTheme } from "@/components/ui/theme";
 import { Touchable } from "@/components/ui/Touchable";
@@ -23,7 +23,8 @@ export function PlaceHeading({
 	onPress,
 	children,
 }: PlaceHeadingProps): ReactNode {
-	const top = (NAME_LINE_HEIGHT * useTheme().textScale - TOUCH_TARGET) / 2;
+	const top =
+		(getLineHeight("verdict") * useTheme().textScale - TOUCH_TARGET) / 2;
 	return (
 		<View style={styles.heading}>
 			<Touchable
@@ -54,7 +55,6 @@ export function PlaceHeading({
 // The buttons overhang, so that their icons line up with the name and the margin
 // and the caption has the whole width.
 const OVERHANG = 10;
-const NAME_LINE_HEIGHT = 30;
 const CORNER_WIDTH = 2 * TOUCH_TARGET - OVERHANG;
 
 const styles = StyleSheet.create({

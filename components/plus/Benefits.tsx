@@ -1,7 +1,5 @@
 import { Heading } from "@/components/ui/Heading";
-import { Icon } from "@/components/ui/Icon";
-import { Label } from "@/components/ui/Label";
-import { useTheme } from "@/components/ui/theme";
+import { IconLabel } from "@/components/ui/IconLabel";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,17 +12,13 @@ const BENEFITS = [
 ];
 
 export function Benefits(): ReactNode {
-	const { textScale } = useTheme();
 	return (
 		<View style={styles.list}>
 			<Heading>Coatcheck Plus</Heading>
 			{BENEFITS.map((benefit) => (
-				<View key={benefit} style={styles.benefit}>
-					<View style={[styles.firstLine, { height: 22 * textScale }]}>
-						<Icon name="check" size={22} />
-					</View>
-					<Label size="lead">{benefit}</Label>
-				</View>
+				<IconLabel key={benefit} icon="check" size="lead" gap={12}>
+					{benefit}
+				</IconLabel>
 			))}
 		</View>
 	);
@@ -32,6 +26,4 @@ export function Benefits(): ReactNode {
 
 const styles = StyleSheet.create({
 	list: { gap: 14, marginBottom: 20 },
-	benefit: { flexDirection: "row", gap: 12 },
-	firstLine: { justifyContent: "center" },
 });

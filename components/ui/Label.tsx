@@ -17,6 +17,11 @@ const SIZES = {
 } as const;
 export type LabelSize = keyof typeof SIZES;
 
+/** At the usual text size. */
+export function getLineHeight(size: LabelSize): number {
+	return SIZES[size][1];
+}
+
 /** Room for one figure at the title size, for lining up a column. */
 export const TITLE_LETTER_WIDTH = 12;
 
