@@ -4,12 +4,12 @@ import type { Services } from "@/services/Services";
 import { useInstall } from "@/stores/install";
 import { useLocationChoices } from "@/stores/location";
 import { getCurrentLocation, usePlaces } from "@/stores/places";
-import { readStanding, readWillRenew } from "@/stores/plus";
+import { readAccessUntilRecheck } from "@/stores/plus";
 import { useNotificationPrefs } from "@/stores/settings";
 import { onServerCopyChange } from "@/sync/serverCopy";
 import { flushWrites } from "@/sync/writeQueue";
 import type { Fix } from "@coatcheck/core/location/planRefresh";
-import { getAccessUntilRecheck, mayUse } from "@coatcheck/core/plus/gate";
+import { mayUse } from "@coatcheck/core/plus/gate";
 import { focusManager } from "@tanstack/react-query";
 import { refreshIfDue } from "./refresher";
 
@@ -17,11 +17,10 @@ import { refreshIfDue } from "./refresher";
 function isWanted(now: number): boolean {
 	const current = getCurrentLocation(usePlaces.getState());
 	const { changeAlertsEnabled } = useNotificationPrefs.getState();
-	const standing = { ...readStanding(), willRenew: readWillRenew() };
 	return (
 		useLocationChoices.getState().followsInBackground &&
 		useInstall.getState().pushToken !== null &&
-		mayUse(getAccessUntilRecheck(standing, now), "alerts") &&
+		mayUse(readAccessUntilRecheck(now), "alerts") &&
 		current !== null &&
 		(current.summariesEnabled || (current.alertsEnabled && changeAlertsEnabled))
 	);

@@ -4,7 +4,11 @@ import {
 	type Entitlement,
 	type PurchaseProof,
 } from "@coatcheck/core/plus/entitlement";
-import type { Standing } from "@coatcheck/core/plus/gate";
+import {
+	getAccessUntilRecheck,
+	type Access,
+	type Standing,
+} from "@coatcheck/core/plus/gate";
 import { z } from "zod/v3";
 import { useInstall } from "./install";
 import { createSavedStore } from "./savedStore";
@@ -47,4 +51,9 @@ export function readStanding(): Standing {
 		firstLaunchAt: useInstall.getState().firstLaunchAt,
 		plusUntil: getPlusUntil(usePlus.getState()),
 	};
+}
+
+export function readAccessUntilRecheck(now: number): Access {
+	const standing = { ...readStanding(), willRenew: readWillRenew() };
+	return getAccessUntilRecheck(standing, now);
 }
