@@ -23,7 +23,9 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export function AnswersFirst({ children }: PropsWithChildren): ReactNode {
 	const place = useShownPlace();
 	const [isStill, setIsStill] = useState(() => !!place && opensOnHome());
-	useEffect(() => afterPaint(() => setIsStill(false)), []);
+	useEffect(() => {
+		if (isStill) return afterPaint(() => setIsStill(false));
+	}, [isStill]);
 
 	if (!isStill || !place) return children;
 	return (
