@@ -29,7 +29,7 @@ function listColumns(table: Table): string {
 		.join();
 }
 
-// As JSON, because decoding rows cell by cell takes a sixth of a worker's time.
+// As JSON, because Drizzle decodes rows cell by cell, which slows a burst.
 const installWithPlaces = sql.raw(`(
 	select to_json(install) from (
 		select ${listColumns(installs)}, array(

@@ -3,7 +3,7 @@ import type { LiveIndex } from "./liveProps";
 
 /**
  * A ref that keeps a page's element in step with an index. It goes around React,
- * where even the smallest update doubles the work of a dragged frame.
+ * where even the smallest update nearly doubles the work of a dragged frame.
  */
 export function drawLive(
 	index: LiveIndex,
