@@ -13,12 +13,15 @@ export interface IconProps {
 
 export function Icon({ name, size = 28, tone = "ink" }: IconProps): ReactNode {
 	const { colors, scale } = useTheme();
+	const side = size * scale;
 	return (
 		<MaterialIcons
 			aria-hidden
 			name={name}
-			size={size * scale}
+			size={side}
 			color={colors[tone]}
+			// Holds its place in a browser until the font arrives.
+			style={{ minWidth: side, lineHeight: side }}
 		/>
 	);
 }
