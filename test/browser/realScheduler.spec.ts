@@ -30,16 +30,20 @@ async function runScheduler(backend, hoursLater, scenario) {
 	expect(status).toBe(204);
 }
 
+/** The push token and the purchase reach the server in either order. */
+async function canBeAlerted({ pool }, app) {
+	const { rowCount } = await pool.query(
+		"select from installs where id = $1 and push_token is not null and purchase is not null",
+		[readLastSent(app, "/installs")?.installId],
+	);
+	return rowCount > 0;
+}
+
 /** A subscriber whose places have had a first look, and then rain. */
 async function openInRain(app, backend, saved, options) {
 	await runScheduler(backend, 0);
-	const registered = app.page.waitForResponse(
-		(response) =>
-			response.url().endsWith("/purchase") &&
-			response.request().method() === "PUT",
-	);
 	await app.open(withPlaces(saved, { position: "denied", ...options }));
-	await registered;
+	await expect.poll(() => canBeAlerted(backend, app)).toBe(true);
 	await runScheduler(backend, 1, "mild");
 	await runScheduler(backend, 2, "raining");
 }
