@@ -1,7 +1,6 @@
 import { goBack } from "@/components/frame/goBack";
 import { Page } from "@/components/frame/Page";
 import { UseMyLocation } from "@/components/location/UseMyLocation";
-import { PLACES_FULL } from "@/components/places/placesFull";
 import { getPaywallLink } from "@/components/plus/paywallLink";
 import { SearchField } from "@/components/search/SearchField";
 import { SearchResults } from "@/components/search/SearchResults";
@@ -18,7 +17,7 @@ import {
 	setManualPlace,
 	usePlaces,
 } from "@/stores/places";
-import { TOO_MANY_PLACES, type Town } from "@coatcheck/core/places/place";
+import type { Town } from "@coatcheck/core/places/place";
 import { mayUse } from "@coatcheck/core/plus/gate";
 import { Redirect, useNavigation } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
@@ -51,7 +50,6 @@ export default function PlaceSearchScreen(): ReactNode {
 		const place = createPlace(town, now());
 		if (maySave) {
 			const refused = addPlace(place);
-			if (refused === TOO_MANY_PLACES) return setRefusal(PLACES_FULL);
 			if (refused) return setRefusal(refused);
 			if (!isLocated) selectPlace(place.id);
 		} else {

@@ -9,11 +9,14 @@ import {
 	removePlace,
 	usePlaces,
 } from "@/stores/places";
-import { MAX_SAVED_PLACES, type Place } from "@coatcheck/core/places/place";
+import {
+	MAX_SAVED_PLACES,
+	PLACES_FULL,
+	type Place,
+} from "@coatcheck/core/places/place";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useState, type ReactNode } from "react";
 import { PlaceRow } from "./PlaceRow";
-import { PLACES_FULL } from "./placesFull";
 import { Remark } from "./Remark";
 import { SavedPlaces } from "./SavedPlaces";
 

@@ -8,7 +8,9 @@ test("a fifth place is refused", () => {
 		makePlace(name),
 	);
 	expect(findSaveRefusal(saved.slice(1), findTown("Berlin"))).toBeNull();
-	expect(findSaveRefusal(saved, findTown("Berlin"))).toBe("Up to four places");
+	expect(findSaveRefusal(saved, findTown("Berlin"))).toBe(
+		"Up to four places. Remove one first.",
+	);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { measureDistanceKm, positionSchema, type Position } from "./position";
 export const MAX_SAVED_PLACES = 4;
 export const UNNAMED_PLACE = "Current location";
 export const TOO_MANY_PLACES = "Up to four places";
+export const PLACES_FULL = `${TOO_MANY_PLACES}. Remove one first.`;
 const SAME_PLACE_KM = 1;
 
 const label = z
@@ -42,7 +43,7 @@ export function findSaveRefusal(
 	saved: readonly Place[],
 	town: Position,
 ): string | null {
-	if (saved.length >= MAX_SAVED_PLACES) return TOO_MANY_PLACES;
+	if (saved.length >= MAX_SAVED_PLACES) return PLACES_FULL;
 	const twin = saved.find(
 		(place) => measureDistanceKm(place, town) <= SAME_PLACE_KM,
 	);
