@@ -1,9 +1,9 @@
-import { feelTick } from "@/components/ui/haptics";
 import { speakRow } from "@coatcheck/core/hourly/rows";
 import { useMemo, type ReactNode } from "react";
 import { Cursor } from "./chart/Cursor";
 import type { LayerProps } from "./chart/frame";
-import { followInChart, type ChosenHour } from "./chosenHour";
+import type { ChosenHour } from "./chosenHour";
+import { createHourControls } from "./hourControls";
 import { Slider } from "./live/Slider";
 
 /** Makes the chart under it a slider over its hours. */
@@ -13,27 +13,10 @@ export function HourPicker({
 	chosen,
 }: LayerProps & { chosen: ChosenHour }): ReactNode {
 	const { rows } = view;
-	const controls = useMemo(() => {
-		const index = followInChart(chosen, rows);
-		function show(wanted: number): void {
-			const row = rows[wanted];
-			if (!row || wanted === index.get()) return;
-			feelTick();
-			chosen.setState({ inChart: row.start });
-		}
-		function settle(): void {
-			chosen.setState(({ inChart }) => ({ inList: inChart }));
-		}
-		return {
-			index,
-			onPoint: (x: number) => show(frame.findIndex(x)),
-			onRelease: settle,
-			onStep(wanted: number) {
-				show(wanted);
-				settle();
-			},
-		};
-	}, [chosen, rows, frame]);
+	const controls = useMemo(
+		() => createHourControls(chosen, rows, frame.findIndex),
+		[chosen, rows, frame],
+	);
 
 	return (
 		<Slider
