@@ -109,6 +109,7 @@ test.each([
 	["over 64 KB", ownFile({ name: "x".repeat(70_000) })],
 	[/^Line 2: .* names no time zone/, CLEAN.replaceAll("Z", "")],
 	["gzip data is damaged", [gzipSync(CLEAN).subarray(0, -12)]],
+	["over 2 GB", [Buffer.from(CLEAN), Buffer.alloc(2e9)]],
 ])("refuses with %s", async (message, content) => {
 	await expect(readStationFile(content)).rejects.toThrow(message);
 });
