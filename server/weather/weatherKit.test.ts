@@ -72,3 +72,13 @@ test.each([
 		fetchWeatherKit({ ...apple.access, ...wrong }, BRISTOL, NOW),
 	).rejects.toThrow("WeatherKit answered 401: check the WEATHERKIT settings");
 });
+
+test.each([200, 500])(
+	"an oversized reply with status %d is refused",
+	async (status) => {
+		apple.reply = { status, body: "x".repeat(2e6) };
+		await expect(fetchWeatherKit(apple.access, BRISTOL, NOW)).rejects.toThrow(
+			"The reply is over 2 MB",
+		);
+	},
+);

@@ -11,9 +11,12 @@ import {
 } from "@coatcheck/core/weather/snapshot";
 import { importPKCS8, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
+import { limitSize } from "./limitSize";
 
 /** Leaves time for our refusal to reach the app before it gives up. */
 const WEATHERKIT_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2 * SECOND_MS;
+/** Ten days of hours come to about an eighth of this. */
+const MAX_REPLY_MB = 2;
 
 const DATA_SETS = "currentWeather,forecastHourly,forecastDaily";
 
@@ -57,7 +60,7 @@ export async function fetchWeatherKit(
 			headers: { Authorization: `Bearer ${await tokens.forceFetch(access)}` },
 			signal,
 		},
-	);
+	).then((reply) => limitSize(reply, MAX_REPLY_MB));
 	if (!response.ok)
 		throw new WeatherKitRefusal(response.status, await response.text());
 	return mapWeatherKit(await response.json(), { timeZone, fetchedAt: now });
