@@ -24,5 +24,6 @@ export async function loadFonts(): Promise<void> {
 	]);
 	// A browser redraws text when its font arrives; a phone does not.
 	if (Platform.OS !== "web") await loading;
+	// Unasked, it would fetch them too late for the first frame.
 	else void Promise.allSettled([...document.fonts].map((font) => font.load()));
 }
